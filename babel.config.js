@@ -1,0 +1,8 @@
+module.exports = {
+  presets: ['module:@react-native/babel-preset'],
+  plugins: [
+    ['module-resolver', {alias: {'^~(.+)': './src/\\1'}}],
+    // The worklets plugin must be last.
+    'react-native-worklets/plugin',
+  ],
+};
