@@ -1,0 +1,3 @@
+<resources>
+    <color name="control_accent">#F2A154</color>
+</resources>
