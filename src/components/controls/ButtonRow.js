@@ -1,0 +1,20 @@
+import {Children} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {SPACING} from '~theme/metrics';
+
+/** Buttons that share a row, and stack when their labels do not fit. */
+const ButtonRow = ({children}) => (
+  <View style={styles.row}>
+    {Children.map(
+      children,
+      child => child && <View style={styles.cell}>{child}</View>,
+    )}
+  </View>
+);
+
+const styles = StyleSheet.create({
+  row: {flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm},
+  cell: {flexGrow: 1, maxWidth: '100%'},
+});
+
+export default ButtonRow;
