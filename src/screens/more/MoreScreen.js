@@ -1,0 +1,83 @@
+import Clock from 'lucide-react-native/icons/clock';
+import Router from 'lucide-react-native/icons/router';
+import Settings from 'lucide-react-native/icons/settings';
+import Tags from 'lucide-react-native/icons/tags';
+import {useSelector} from 'react-redux';
+import ListCard from '~components/layout/ListCard';
+import ListRow from '~components/layout/ListRow';
+import Screen from '~components/layout/Screen';
+import ScreenHeader from '~components/layout/ScreenHeader';
+import SectionTitle from '~components/layout/SectionTitle';
+import {ROUTES} from '~constants/routes';
+import {formatDuration} from '~domain/dateFormat';
+import {formatCount} from '~domain/text';
+import usePeriodTotals from '~hooks/usePeriodTotals';
+import useShiftTime from '~hooks/useShiftTime';
+import {
+  selectEquipmentKinds,
+  selectJobTypes,
+  selectTasks,
+} from '~redux/selectors/catalogSelectors';
+import BackupReminder from './components/BackupReminder';
+
+const MoreScreen = ({navigation}) => {
+  const jobTypeCount = useSelector(selectJobTypes).length;
+  const taskCount = useSelector(selectTasks).length;
+  const kindCount = useSelector(selectEquipmentKinds).length;
+  const weekShiftTimeMs = useShiftTime(usePeriodTotals('week').range);
+
+  const renderLink = (routeName, icon, title, subtitle) => (
+    <ListRow
+      icon={icon}
+      title={title}
+      subtitle={subtitle}
+      hasChevron
+      onPress={() => navigation.navigate(routeName)}
+    />
+  );
+
+  return (
+    <Screen
+      header={
+        <ScreenHeader
+          title="More"
+          subtitle="Everything stays on this phone"
+          exitButton="none"
+        />
+      }>
+      <BackupReminder />
+      <SectionTitle title="Setup" />
+      <ListCard>
+        {renderLink(
+          ROUTES.pricing,
+          Tags,
+          'Pricing',
+          `${formatCount(jobTypeCount, 'job type')}, ${formatCount(
+            taskCount,
+            'task',
+          )}`,
+        )}
+        {renderLink(
+          ROUTES.equipmentCatalog,
+          Router,
+          'Equipment catalog',
+          formatCount(kindCount, 'kind'),
+        )}
+        {renderLink(
+          ROUTES.shifts,
+          Clock,
+          'Shifts',
+          `${formatDuration(weekShiftTimeMs)} this week`,
+        )}
+        {renderLink(
+          ROUTES.settings,
+          Settings,
+          'Settings',
+          'Week start, currency, texts, backup',
+        )}
+      </ListCard>
+    </Screen>
+  );
+};
+
+export default MoreScreen;
