@@ -9,6 +9,12 @@ jest.mock('react-native-keyboard-controller', () =>
   require('react-native-keyboard-controller/jest'),
 );
 
+// React Native sets this on a phone, and React Navigation times its effects by it.
+global.navigator = {product: 'ReactNative'};
+
+// react-native-draggable-flatlist causes this one; see docs/releasing.md.
+const KNOWN_WARNING = /^InteractionManager has been deprecated/;
+
 /** Every test starts on Friday 2027-01-08 at 14:00 in Chicago. */
 const resetClock = () => {
   global.setTimeZone('America/Chicago');
@@ -30,9 +36,10 @@ beforeEach(() => {
 });
 
 afterEach(() => {
-  if (consoleMessages.length > 0) {
-    throw new Error(
-      `Unexpected console output:\n${consoleMessages.join('\n')}`,
-    );
+  const messages = consoleMessages.filter(
+    message => !KNOWN_WARNING.test(message),
+  );
+  if (messages.length > 0) {
+    throw new Error(`Unexpected console output:\n${messages.join('\n')}`);
   }
 });
