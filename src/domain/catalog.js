@@ -39,14 +39,14 @@ export const createDefaultJobTypes = () =>
     createPriceItem({kind: 'jobType', name, payCents: 0, isPayUnset: true}),
   );
 
-/** Two names are the same if their normalized forms are equal. */
-export const normalizeName = name => name.trim().normalize().toLowerCase();
+/** Two items clash if their keys are equal. Equipment kinds have no `kind`. */
+export const getCatalogKey = ({kind, name}) =>
+  `${kind}:${name.trim().normalize().toLowerCase()}`;
 
-/** Whether two live items of one `kind` share a name. Equipment kinds have no `kind`. */
 export const hasDuplicateName = items => {
   const keys = [CUSTOM_JOB_TYPE, ...items]
     .filter(item => !item.archived)
-    .map(item => `${item.kind}:${normalizeName(item.name)}`);
+    .map(getCatalogKey);
   return new Set(keys).size < keys.length;
 };
 

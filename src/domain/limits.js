@@ -16,6 +16,7 @@ export const LIMITS = {
   priceItemCount: 3000,
   equipmentKindCount: 1000,
   tableRowCount: 5000,
+  tableRowLength: 2000,
   tableByteCount: 2 * MEGABYTE,
   backupByteCount: 100 * MEGABYTE,
   editedRecordByteCount: 32 * KILOBYTE,

@@ -56,6 +56,9 @@ export const toDate = timestamp => {
 /** Returns the first instant of the local calendar date `date`. */
 export const toTimestamp = date => new Date(`${date}T00:00`).getTime();
 
+export const addDays = (date, dayCount) =>
+  toDate(addPeriods('day', toTimestamp(date), dayCount));
+
 /** Converts inclusive calendar dates to a timestamp range. */
 export const toTimestampRange = ({startDate, endDate}) => ({
   startTimestamp: toTimestamp(startDate),

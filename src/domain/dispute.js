@@ -1,0 +1,59 @@
+import moment from 'moment';
+import {formatRange} from './dateFormat';
+import {formatWorkOrder} from './job';
+import {describeWork} from './jobWork';
+import {formatAmount, sumBy} from './money';
+import {sumBackPay} from './payStatement';
+import {toTimestampRange} from './period';
+
+const joinPresent = (parts, separator) => parts.filter(Boolean).join(separator);
+
+/** Returns the plain-text message that asks the office to correct `statement`. */
+export const buildDisputeText = (
+  {statement, shortPaidJobs, outstandingCents},
+  currencySymbol,
+) => {
+  const format = cents => formatAmount(cents, currencySymbol);
+  const period = formatRange(toTimestampRange(statement));
+  const jobsShortCents = sumBy(shortPaidJobs, ({shortCents}) => shortCents);
+  const backPayCents = sumBackPay(statement);
+  const otherCents = outstandingCents - jobsShortCents + backPayCents;
+  const hasJobs = shortPaidJobs.length > 0;
+
+  const describeJob = ({job, paidCents, shortCents, note}) =>
+    joinPresent(
+      [
+        joinPresent(
+          [
+            formatWorkOrder(job),
+            moment(job.completedAt).format('MMM D'),
+            job.address || job.customerName,
+          ],
+          ', ',
+        ),
+        `Work: ${joinPresent([job.jobTypeName, describeWork(job)], ', ')}`,
+        `Expected ${format(job.totalCents)}, paid ${format(
+          paidCents,
+        )}, difference ${format(shortCents)}`,
+        note && `Note: ${note}`,
+      ],
+      '\n',
+    );
+
+  const totals = [
+    hasJobs &&
+      backPayCents > 0 &&
+      `Back pay received: ${format(-backPayCents)}`,
+    hasJobs && otherCents !== 0 && `Other differences: ${format(otherCents)}`,
+    `Total still owed: ${format(outstandingCents)}`,
+  ];
+
+  return [
+    `Hello,\n\nMy pay for ${period} is less than my records show. Could you please check ${
+      hasJobs ? 'the following' : 'it'
+    }?`,
+    ...shortPaidJobs.map(describeJob),
+    joinPresent(totals, '\n'),
+    'Thank you.',
+  ].join('\n\n');
+};
