@@ -28,9 +28,13 @@ export const VALIDATION_MESSAGES = {
   tooManyDevices: `A job holds up to ${LIMITS.jobDeviceCount} devices.`,
 };
 
-const describeSaveError = error =>
-  error instanceof ValidationError
-    ? VALIDATION_MESSAGES[error.code]
-    : SAVE_FAILED_MESSAGE;
+const describeSaveError = (error, action) => {
+  if (!(error instanceof ValidationError)) {
+    return SAVE_FAILED_MESSAGE;
+  }
+  const isStatementFull =
+    error.code === 'recordFull' && action.type.startsWith('payStatements/');
+  return VALIDATION_MESSAGES[isStatementFull ? 'statementFull' : error.code];
+};
 
 export default describeSaveError;

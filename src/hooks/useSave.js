@@ -14,7 +14,7 @@ const useSave = () => {
       await saveAction(action);
       return true;
     } catch (error) {
-      showError(describeSaveError(error), error.field);
+      showError(describeSaveError(error, action), error.field);
       return false;
     }
   };

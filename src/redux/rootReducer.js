@@ -1,4 +1,5 @@
 import {combineReducers, createAction} from '@reduxjs/toolkit';
+import deductionsReducer from './deductionsReducer';
 import equipmentKinds from './slices/equipmentKindsSlice';
 import expenses from './slices/expensesSlice';
 import jobs from './slices/jobsSlice';
@@ -20,6 +21,8 @@ const slicesReducer = combineReducers({
 });
 
 const rootReducer = (state, action) =>
-  rollBackState.match(action) ? action.payload : slicesReducer(state, action);
+  rollBackState.match(action)
+    ? action.payload
+    : deductionsReducer(slicesReducer(state, action), action);
 
 export default rootReducer;

@@ -8,7 +8,13 @@ import ExpenseFormScreen from '~screens/expenses/ExpenseFormScreen';
 import CalculatorScreen from '~screens/jobs/calculator/CalculatorScreen';
 import WifiCodeScreen from '~screens/jobs/detail/WifiCodeScreen';
 import JobFormScreen from '~screens/jobs/form/JobFormScreen';
+import StatementImportScreen from '~screens/pay/match/StatementImportScreen';
+import StatementReviewScreen from '~screens/pay/match/StatementReviewScreen';
+import PayPeriodsScreen from '~screens/pay/PayPeriodsScreen';
+import PayStatementScreen from '~screens/pay/PayStatementScreen';
 import PricingScreen from '~screens/pricing/PricingScreen';
+import RateCardImportScreen from '~screens/pricing/RateCardImportScreen';
+import RateCardReviewScreen from '~screens/pricing/RateCardReviewScreen';
 import SettingsScreen from '~screens/settings/SettingsScreen';
 import TemplateFormScreen from '~screens/settings/TemplateFormScreen';
 import ShiftsScreen from '~screens/shifts/ShiftsScreen';
@@ -41,6 +47,27 @@ const RootStack = () => {
           component={EquipmentCatalogScreen}
         />
         <Stack.Screen name={ROUTES.shifts} component={ShiftsScreen} />
+        <Stack.Screen
+          name={ROUTES.rateCardImport}
+          component={RateCardImportScreen}
+        />
+        <Stack.Screen
+          name={ROUTES.rateCardReview}
+          component={RateCardReviewScreen}
+        />
+        <Stack.Screen name={ROUTES.payPeriods} component={PayPeriodsScreen} />
+        <Stack.Screen
+          name={ROUTES.payStatement}
+          component={PayStatementScreen}
+        />
+        <Stack.Screen
+          name={ROUTES.statementImport}
+          component={StatementImportScreen}
+        />
+        <Stack.Screen
+          name={ROUTES.statementReview}
+          component={StatementReviewScreen}
+        />
         <Stack.Screen name={ROUTES.settings} component={SettingsScreen} />
         <Stack.Screen
           name={ROUTES.templateForm}

@@ -1,17 +1,10 @@
 import Calendar from 'lucide-react-native/icons/calendar';
 import Clock from 'lucide-react-native/icons/clock';
-import X from 'lucide-react-native/icons/x';
 import {useController} from 'react-hook-form';
-import {StyleSheet, View} from 'react-native';
-import Icon from '~components/base/Icon';
-import Text from '~components/base/Text';
-import InlineIconButton from '~components/controls/InlineIconButton';
-import Touchable from '~components/controls/Touchable';
+import PickerBox from '~components/controls/PickerBox';
 import {useDialog} from '~context/DialogContext';
-import {useTheme} from '~context/ThemeContext';
 import {formatDateTime, formatDay} from '~domain/dateFormat';
 import {toDate, toTimestamp} from '~domain/period';
-import {RADIUS, SIZES, SPACING} from '~theme/metrics';
 import DateTimeOverlay from './DateTimeOverlay';
 import FieldFrame from './FieldFrame';
 
@@ -45,13 +38,10 @@ const DateTimeField = ({
   suggestedTimestamp,
   validate,
 }) => {
-  const {colors} = useTheme();
   const {openSheet} = useDialog();
   const {field, fieldState} = useController({control, name, rules: {validate}});
   const {icon, format, fromValue, toValue} = MODES[mode];
   const timestamp = field.value === null ? null : fromValue(field.value);
-  const text = timestamp === null ? 'Not set' : format(timestamp);
-  const borderColor = fieldState.invalid ? colors.danger : colors.controlBorder;
 
   const pickValue = async () => {
     const pickedTimestamp = await openSheet(DateTimeOverlay, {
@@ -67,41 +57,16 @@ const DateTimeField = ({
 
   return (
     <FieldFrame label={label} hint={hint} error={fieldState.error}>
-      <View
-        style={[styles.box, {backgroundColor: colors.surface, borderColor}]}>
-        <Touchable
-          aria-label={`${label}: ${text}`}
-          onPress={pickValue}
-          style={styles.button}>
-          <Icon glyph={icon} color="textMuted" />
-          <Text
-            variant="input"
-            color={timestamp === null ? 'textMuted' : 'text'}>
-            {text}
-          </Text>
-        </Touchable>
-        {isClearable && timestamp !== null && (
-          <InlineIconButton
-            label={`Clear ${label}`}
-            icon={X}
-            onPress={() => field.onChange(null)}
-          />
-        )}
-      </View>
+      <PickerBox
+        label={label}
+        icon={icon}
+        text={timestamp === null ? null : format(timestamp)}
+        isInvalid={fieldState.invalid}
+        onPress={pickValue}
+        onClear={isClearable ? () => field.onChange(null) : undefined}
+      />
     </FieldFrame>
   );
 };
-
-const styles = StyleSheet.create({
-  box: {flexDirection: 'row', borderWidth: 1, borderRadius: RADIUS.input},
-  button: {
-    flex: 1,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACING.sm,
-    minHeight: SIZES.control - 2,
-    paddingHorizontal: 14,
-  },
-});
 
 export default DateTimeField;

@@ -13,9 +13,9 @@ const MenuSheet = ({title, options, selectedValue, onClose}) => {
   return (
     <Sheet title={title} onDismiss={onClose}>
       <ListCard>
-        {options.map(({value, label, detail, icon, isDestructive}) => (
+        {options.map(({value, label, detail, icon, isDestructive}, index) => (
           <ListRow
-            key={label}
+            key={index}
             role={hasSelection ? 'radio' : 'button'}
             aria-checked={hasSelection ? value === selectedValue : undefined}
             icon={icon}

@@ -1,5 +1,6 @@
 import {createSelector} from '@reduxjs/toolkit';
 import {isActiveStatus, isOpenStatus} from '~domain/jobStatus';
+import {indexJobsByWorkOrder} from '~domain/statementMatch';
 import {
   createPageMapper,
   findLastRecord,
@@ -42,4 +43,9 @@ export const selectScheduledJobs = createSelector([selectOpenJobs], jobs =>
   jobs
     .filter(job => job.status === 'scheduled')
     .sort((first, second) => getScheduleRank(first) - getScheduleRank(second)),
+);
+
+export const selectJobsByWorkOrder = createSelector(
+  [selectJobs],
+  indexJobsByWorkOrder,
 );

@@ -1,3 +1,4 @@
+import BadgeCheck from 'lucide-react-native/icons/badge-check';
 import Clock from 'lucide-react-native/icons/clock';
 import Router from 'lucide-react-native/icons/router';
 import Settings from 'lucide-react-native/icons/settings';
@@ -9,8 +10,10 @@ import Screen from '~components/layout/Screen';
 import ScreenHeader from '~components/layout/ScreenHeader';
 import SectionTitle from '~components/layout/SectionTitle';
 import {ROUTES} from '~constants/routes';
+import {useCurrency} from '~context/CurrencyContext';
 import {formatDuration} from '~domain/dateFormat';
 import {formatCount} from '~domain/text';
+import {useToday} from '~hooks/useClock';
 import usePeriodTotals from '~hooks/usePeriodTotals';
 import useShiftTime from '~hooks/useShiftTime';
 import {
@@ -18,6 +21,7 @@ import {
   selectJobTypes,
   selectTasks,
 } from '~redux/selectors/catalogSelectors';
+import {selectPayTotals} from '~redux/selectors/paySelectors';
 import BackupReminder from './components/BackupReminder';
 
 const MoreScreen = ({navigation}) => {
@@ -25,6 +29,17 @@ const MoreScreen = ({navigation}) => {
   const taskCount = useSelector(selectTasks).length;
   const kindCount = useSelector(selectEquipmentKinds).length;
   const weekShiftTimeMs = useShiftTime(usePeriodTotals('week').range);
+  const today = useToday();
+  const {shortCount, shortCents} = useSelector(state =>
+    selectPayTotals(state, today),
+  );
+  const {formatCents} = useCurrency();
+  const paySummary =
+    shortCount > 0
+      ? `${formatCount(shortCount, 'statement')} short by ${formatCents(
+          shortCents,
+        )}`
+      : 'Catch short-paid jobs';
 
   const renderLink = (routeName, icon, title, subtitle) => (
     <ListRow
@@ -46,6 +61,10 @@ const MoreScreen = ({navigation}) => {
         />
       }>
       <BackupReminder />
+      <SectionTitle title="Money" />
+      <ListCard>
+        {renderLink(ROUTES.payPeriods, BadgeCheck, 'Check my pay', paySummary)}
+      </ListCard>
       <SectionTitle title="Setup" />
       <ListCard>
         {renderLink(

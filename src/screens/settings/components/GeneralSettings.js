@@ -2,6 +2,7 @@ import moment from 'moment';
 import {useSelector} from 'react-redux';
 import Text from '~components/base/Text';
 import toOptions from '~components/controls/toOptions';
+import ChoiceRow from '~components/layout/ChoiceRow';
 import ListCard from '~components/layout/ListCard';
 import ListRow from '~components/layout/ListRow';
 import {useDialog} from '~context/DialogContext';
@@ -15,55 +16,29 @@ const WEEKDAY_OPTIONS = moment
   .weekdays()
   .map((label, value) => ({value, label}));
 
-const SettingRow = ({title, text, onPress}) => (
-  <ListRow
-    title={title}
-    value={<Text color="textMuted">{text}</Text>}
-    hasChevron
-    onPress={onPress}
-  />
-);
-
-const ChoiceSettingRow = ({title, name, options}) => {
-  const selectedValue = useSelector(selectSettings)[name];
-  const {openMenu} = useDialog();
-  const save = useSave();
-
-  const chooseValue = async () => {
-    const value = await openMenu({title, options, selectedValue});
-    if (value !== undefined) {
-      await save(updateSettings({[name]: value}));
-    }
-  };
-
-  return (
-    <SettingRow
-      title={title}
-      text={options.find(({value}) => value === selectedValue).label}
-      onPress={chooseValue}
-    />
-  );
-};
-
 const GeneralSettings = () => {
-  const {currency} = useSelector(selectSettings);
+  const settings = useSelector(selectSettings);
   const {openSheet} = useDialog();
+  const save = useSave();
   return (
     <ListCard>
-      <ChoiceSettingRow
+      <ChoiceRow
         title="Week starts on"
-        name="weekStart"
         options={WEEKDAY_OPTIONS}
+        value={settings.weekStart}
+        onChange={weekStart => save(updateSettings({weekStart}))}
       />
-      <SettingRow
+      <ListRow
         title="Currency symbol"
-        text={currency}
+        value={<Text color="textMuted">{settings.currency}</Text>}
+        hasChevron
         onPress={() => openSheet(CurrencySheet)}
       />
-      <ChoiceSettingRow
+      <ChoiceRow
         title="Appearance"
-        name="appearance"
         options={toOptions(APPEARANCE_LABELS)}
+        value={settings.appearance}
+        onChange={appearance => save(updateSettings({appearance}))}
       />
     </ListCard>
   );

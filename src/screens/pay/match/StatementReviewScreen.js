@@ -1,0 +1,125 @@
+import Banner from '~components/feedback/Banner';
+import Hint from '~components/feedback/Hint';
+import DateTimeField from '~components/forms/DateTimeField';
+import FormFooter from '~components/forms/FormFooter';
+import useDiscardGuard from '~components/forms/useDiscardGuard';
+import AmountLine from '~components/layout/AmountLine';
+import Card from '~components/layout/Card';
+import ListScreen from '~components/layout/ListScreen';
+import ScreenHeader from '~components/layout/ScreenHeader';
+import {useCurrency} from '~context/CurrencyContext';
+import {createId} from '~domain/id';
+import {sumBy} from '~domain/money';
+import {getPaidDate} from '~domain/payStatement';
+import {toDate} from '~domain/period';
+import {toMatchRecords} from '~domain/statementMatch';
+import {formatCount} from '~domain/text';
+import useSaveForm from '~hooks/useSaveForm';
+import {applyStatementMatch} from '~redux/slices/payStatementsSlice';
+import {formatStatementDates} from '../payLabels';
+import useStatementDetails from '../useStatementDetails';
+import ColumnChoices from './components/ColumnChoices';
+import listReviewSections from './listReviewSections';
+import useStatementReview from './useStatementReview';
+
+const ResultBanner = ({review: {match, unreadableRows}}) => {
+  const {formatCents} = useCurrency();
+  const underpaid = [...match.short, ...match.missing];
+  const shortCents = sumBy(
+    underpaid,
+    ({job, paidCents}) => job.totalCents - paidCents,
+  );
+  if (unreadableRows.length > 0) {
+    return (
+      <Banner
+        tone="danger"
+        message={`${formatCount(
+          unreadableRows.length,
+          'row',
+        )} could not be read. Fix any that is pay, or its job counts as unpaid.`}
+      />
+    );
+  }
+  return underpaid.length > 0 ? (
+    <Banner
+      tone="warning"
+      message={`${formatCents(shortCents)} short on ${formatCount(
+        underpaid.length,
+        'job',
+      )}.`}
+    />
+  ) : (
+    <Banner tone="success" message="No job with a work order was paid short." />
+  );
+};
+
+const StatementReviewScreen = ({navigation, route}) => {
+  const {table} = route.params;
+  const {period, statement, jobs, isRecorded} = useStatementDetails(
+    route.params.period,
+  );
+  const review = useStatementReview(table, jobs);
+  const form = useSaveForm({
+    defaultValues: {paidDate: getPaidDate(statement) ?? toDate(Date.now())},
+    createAction: ({paidDate}) =>
+      applyStatementMatch({
+        period,
+        deposit: {
+          id: createId(),
+          date: paidDate,
+          amountCents: review.depositCents,
+        },
+        ...toMatchRecords({...review, payStatementId: period.id, paidDate}),
+      }),
+    // Closes this screen and the import screen under it.
+    onSaved: () => navigation.pop(2),
+  });
+  useDiscardGuard(review.hasChoices && !form.isDone);
+
+  return (
+    <ListScreen
+      header={
+        <ScreenHeader
+          title="Review statement"
+          subtitle={formatStatementDates(period)}
+        />
+      }
+      sections={listReviewSections(review)}
+      renderRow={(item, {Row}) => <Row item={item} review={review} />}
+      listFooter={
+        isRecorded && (
+          <Hint>
+            Saving replaces this statement's deposit, deductions, retainage and
+            marked jobs.
+          </Hint>
+        )
+      }
+      footer={
+        <FormFooter
+          form={form}
+          submitLabel={isRecorded ? 'Replace statement' : 'Save statement'}
+        />
+      }>
+      <ResultBanner review={review} />
+      <ColumnChoices
+        tableColumns={table.columns}
+        columns={review.columns}
+        onChange={review.setColumns}
+      />
+      <Card>
+        <AmountLine
+          label="Deposit, by these rows"
+          cents={review.depositCents}
+        />
+        <DateTimeField
+          control={form.control}
+          name="paidDate"
+          label="Paid on"
+          mode="date"
+        />
+      </Card>
+    </ListScreen>
+  );
+};
+
+export default StatementReviewScreen;
