@@ -9,9 +9,10 @@ import {
   toDate,
 } from '~domain/period';
 import {DEFAULT_SETTINGS} from '~domain/settings';
+import addSampleStatements from './addSampleStatements';
 import createRandom from './createRandom';
 import createSampleJob from './createSampleJob';
-import {inflateDataSet} from './inflateDataSet';
+import inflateDataSet from './inflateDataSet';
 import {EQUIPMENT, EXPENSES, PRICES} from './vocabulary';
 
 const SIZES = {
@@ -126,6 +127,7 @@ const createSampleDataSet = (sizeName, seed = 1) => {
   const usualDataSet = {
     settings: {
       ...DEFAULT_SETTINGS,
+      standardMileageYears: [new Date(now).getFullYear() - 1],
       lastBackupAt,
       firstChangeSinceBackupAt: lastBackupAt,
     },
@@ -134,9 +136,11 @@ const createSampleDataSet = (sizeName, seed = 1) => {
     jobs: context.jobs.reverse(),
     expenses: context.expenses.reverse(),
     shifts: context.shifts.reverse(),
-    payStatements: [],
   };
-  return sizeName === 'extreme' ? inflateDataSet(usualDataSet) : usualDataSet;
+  return addSampleStatements(
+    sizeName === 'extreme' ? inflateDataSet(usualDataSet) : usualDataSet,
+    now,
+  );
 };
 
 export default createSampleDataSet;

@@ -28,7 +28,7 @@ const inflateJob = job =>
   });
 
 /** Returns `dataSet` with long names and six-figure totals, to check layouts. */
-export const inflateDataSet = dataSet => ({
+const inflateDataSet = dataSet => ({
   ...dataSet,
   priceItems: dataSet.priceItems.map(inflateCatalogItem),
   equipmentKinds: dataSet.equipmentKinds.map(inflateCatalogItem),
@@ -38,3 +38,5 @@ export const inflateDataSet = dataSet => ({
     amountCents: expense.amountCents * AMOUNT_FACTOR,
   })),
 });
+
+export default inflateDataSet;

@@ -21,6 +21,10 @@ export const formatTime = timestamp => moment(timestamp).format('h:mm A');
 /** "Jan 8" */
 export const formatDate = timestamp => formatWithYear(timestamp, 'MMM D');
 
+/** "Jan 8, 2027" */
+export const formatFullDate = timestamp =>
+  moment(timestamp).format('MMM D, YYYY');
+
 /** "Fri, Jan 8" */
 export const formatWeekdayDate = timestamp =>
   formatWithYear(timestamp, 'ddd, MMM D');

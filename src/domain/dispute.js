@@ -1,5 +1,4 @@
-import moment from 'moment';
-import {formatRange} from './dateFormat';
+import {formatFullDate, formatRange} from './dateFormat';
 import {formatWorkOrder} from './job';
 import {describeWork} from './jobWork';
 import {formatAmount, sumBy} from './money';
@@ -10,14 +9,16 @@ const joinPresent = (parts, separator) => parts.filter(Boolean).join(separator);
 
 /** Returns the plain-text message that asks the office to correct `statement`. */
 export const buildDisputeText = (
-  {statement, shortPaidJobs, outstandingCents},
+  {statement, shortPaidJobs, outstandingCents, markedCents},
   currencySymbol,
 ) => {
   const format = cents => formatAmount(cents, currencySymbol);
   const period = formatRange(toTimestampRange(statement));
   const jobsShortCents = sumBy(shortPaidJobs, ({shortCents}) => shortCents);
   const backPayCents = sumBackPay(statement);
-  const otherCents = outstandingCents - jobsShortCents + backPayCents;
+  // Extra pay, such as a bonus, does not settle a job that was paid short.
+  const owedCents = Math.max(outstandingCents, markedCents);
+  const otherCents = owedCents - jobsShortCents + backPayCents;
   const hasJobs = shortPaidJobs.length > 0;
 
   const describeJob = ({job, paidCents, shortCents, note}) =>
@@ -26,7 +27,7 @@ export const buildDisputeText = (
         joinPresent(
           [
             formatWorkOrder(job),
-            moment(job.completedAt).format('MMM D'),
+            formatFullDate(job.completedAt),
             job.address || job.customerName,
           ],
           ', ',
@@ -45,7 +46,7 @@ export const buildDisputeText = (
       backPayCents > 0 &&
       `Back pay received: ${format(-backPayCents)}`,
     hasJobs && otherCents !== 0 && `Other differences: ${format(otherCents)}`,
-    `Total still owed: ${format(outstandingCents)}`,
+    `Total still owed: ${format(owedCents)}`,
   ];
 
   return [

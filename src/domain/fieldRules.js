@@ -51,6 +51,11 @@ export const validateCurrencySymbol = text =>
     ? 'Enter a symbol like $, € or C$.'
     : validateLength(text, LIMITS.currencySymbolLength);
 
+export const validatePercent = text =>
+  /^(100|\d\d?) ?%?$/.test(text.trim())
+    ? undefined
+    : 'Enter a whole number from 0 to 100.';
+
 const validateAmountUpTo = (text, maxCents) => {
   const cents = parseAmount(text);
   if (isBlank(text)) {

@@ -4,10 +4,15 @@ import {formatInteger} from './text';
 
 export const toTenths = miles => Math.round(miles * 10);
 
-/** Returns the miles in `text`, which may have one decimal, or null. */
-export const parseMiles = text => {
+/** Returns a number with at most one decimal as integer tenths, or null. */
+export const parseTenths = text => {
   const hundredths = parseAmount(text);
-  return hundredths === null || hundredths % 10 !== 0 ? null : hundredths / 100;
+  return hundredths === null || hundredths % 10 !== 0 ? null : hundredths / 10;
+};
+
+export const parseMiles = text => {
+  const tenths = parseTenths(text);
+  return tenths === null ? null : tenths / 10;
 };
 
 /** "1,204 mi" or "86.5 mi" */

@@ -53,6 +53,12 @@ export const toDate = timestamp => {
   ].join('-');
 };
 
+/** Returns the local time of `timestamp` as HH:mm. */
+export const toTimeOfDay = timestamp => {
+  const date = new Date(timestamp);
+  return `${padNumber(date.getHours(), 2)}:${padNumber(date.getMinutes(), 2)}`;
+};
+
 /** Returns the first instant of the local calendar date `date`. */
 export const toTimestamp = date => new Date(`${date}T00:00`).getTime();
 

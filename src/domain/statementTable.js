@@ -124,7 +124,7 @@ export const readStatementTable = (text, knownKeys) => {
   const isKnownWorkOrder = cell =>
     cell !== '' && knownKeys.has(normalizeWorkOrder(cell));
   const table = readTable(text);
-  const rows = isPlainText(table.rows)
+  const rows = isPlainText(table)
     ? table.rows.map(row => splitPlainRow(row, isKnownWorkOrder))
     : table.rows;
   const header = findHeader(rows, isKnownWorkOrder);

@@ -18,6 +18,7 @@ import RateCardReviewScreen from '~screens/pricing/RateCardReviewScreen';
 import SettingsScreen from '~screens/settings/SettingsScreen';
 import TemplateFormScreen from '~screens/settings/TemplateFormScreen';
 import ShiftsScreen from '~screens/shifts/ShiftsScreen';
+import TaxesScreen from '~screens/taxes/TaxesScreen';
 import createNavigationTheme from '~theme/createNavigationTheme';
 import JobDetailTabs from './JobDetailTabs';
 import MainTabs from './MainTabs';
@@ -68,6 +69,7 @@ const RootStack = () => {
           name={ROUTES.statementReview}
           component={StatementReviewScreen}
         />
+        <Stack.Screen name={ROUTES.taxes} component={TaxesScreen} />
         <Stack.Screen name={ROUTES.settings} component={SettingsScreen} />
         <Stack.Screen
           name={ROUTES.templateForm}

@@ -3,14 +3,14 @@ import {StyleSheet, View} from 'react-native';
 import Icon from '~components/base/Icon';
 import {useTheme} from '~context/ThemeContext';
 
-/** The box of a checkbox. Its parent control owns the role and the press. */
-const CheckMark = ({isChecked}) => {
+/** The mark of a checkbox or radio. Its parent owns the role and the press. */
+const CheckMark = ({isChecked, isRound = false}) => {
   const {colors} = useTheme();
   const colorStyle = isChecked
     ? {backgroundColor: colors.primary, borderColor: colors.primary}
     : {borderColor: colors.controlBorder};
   return (
-    <View style={[styles.box, colorStyle]}>
+    <View style={[styles.box, isRound && styles.round, colorStyle]}>
       {isChecked && <Icon glyph={Check} color="onPrimary" size={16} />}
     </View>
   );
@@ -25,6 +25,7 @@ const styles = StyleSheet.create({
     borderWidth: 2,
     borderRadius: 6,
   },
+  round: {borderRadius: 12},
 });
 
 export default CheckMark;

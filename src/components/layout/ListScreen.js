@@ -26,7 +26,7 @@ const renderSectionFooter = ({section}) =>
 /**
  * A screen whose body is a virtualized list, drawn as one card per section.
  * `sections` is [{key, data, title, detail, action, footer}], and each item of
- * `data` has an `id`. `children` precede the sections and `listFooter` follows.
+ * `data` has an `id`. `children` precede the sections.
  * The list returns to its top when `scrollResetKey` changes.
  */
 const ListScreen = ({
@@ -34,7 +34,6 @@ const ListScreen = ({
   footer,
   sections,
   renderRow,
-  listFooter,
   scrollResetKey,
   onEndReached,
   children,
@@ -70,9 +69,7 @@ const ListScreen = ({
             {children && <View style={styles.block}>{children}</View>}
           </View>
         }
-        ListFooterComponent={
-          <View style={[styles.block, styles.listFooter]}>{listFooter}</View>
-        }
+        contentContainerStyle={styles.content}
         onEndReached={onEndReached}
         stickySectionHeadersEnabled={false}
         initialNumToRender={12}
@@ -90,7 +87,7 @@ const styles = StyleSheet.create({
     paddingTop: SPACING.lg,
   },
   listHeader: {paddingBottom: SPACING.xs},
-  listFooter: {paddingBottom: SPACING.sm},
+  content: {paddingBottom: SPACING.xl},
   sectionTitle: {paddingHorizontal: SPACING.lg, paddingVertical: 10},
   sectionGap: {height: SPACING.md},
 });

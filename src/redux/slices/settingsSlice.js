@@ -5,12 +5,34 @@ import {DEFAULT_SETTINGS} from '~domain/settings';
 const isUserChange = action =>
   action.meta?.timestamp !== undefined && !markBackupSaved.match(action);
 
+const listOtherRates = (settings, {effectiveDate}) =>
+  settings.customMileageRates.filter(
+    rate => rate.effectiveDate !== effectiveDate,
+  );
+
 const settingsSlice = createSlice({
   name: 'settings',
   initialState: DEFAULT_SETTINGS,
   reducers: {
     updateSettings: (draft, {payload: changes}) => {
       Object.assign(draft, changes);
+    },
+
+    setVehicleMethod: (draft, {payload: {year, usesMileage}}) => {
+      const otherYears = draft.standardMileageYears.filter(
+        item => item !== year,
+      );
+      draft.standardMileageYears = usesMileage
+        ? [...otherYears, year]
+        : otherYears;
+    },
+
+    saveMileageRate: (draft, {payload: rate}) => {
+      draft.customMileageRates = [...listOtherRates(draft, rate), rate];
+    },
+
+    removeMileageRate: (draft, {payload: rate}) => {
+      draft.customMileageRates = listOtherRates(draft, rate);
     },
 
     markBackupSaved: (draft, {meta}) => {
@@ -24,6 +46,12 @@ const settingsSlice = createSlice({
     }),
 });
 
-export const {updateSettings, markBackupSaved} = settingsSlice.actions;
+export const {
+  updateSettings,
+  setVehicleMethod,
+  saveMileageRate,
+  removeMileageRate,
+  markBackupSaved,
+} = settingsSlice.actions;
 
 export default settingsSlice.reducer;

@@ -1,5 +1,6 @@
 import BadgeCheck from 'lucide-react-native/icons/badge-check';
 import Clock from 'lucide-react-native/icons/clock';
+import Landmark from 'lucide-react-native/icons/landmark';
 import Router from 'lucide-react-native/icons/router';
 import Settings from 'lucide-react-native/icons/settings';
 import Tags from 'lucide-react-native/icons/tags';
@@ -64,6 +65,12 @@ const MoreScreen = ({navigation}) => {
       <SectionTitle title="Money" />
       <ListCard>
         {renderLink(ROUTES.payPeriods, BadgeCheck, 'Check my pay', paySummary)}
+        {renderLink(
+          ROUTES.taxes,
+          Landmark,
+          'Taxes',
+          'Year totals and what to set aside',
+        )}
       </ListCard>
       <SectionTitle title="Setup" />
       <ListCard>

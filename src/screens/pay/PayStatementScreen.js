@@ -23,6 +23,7 @@ const PayStatementScreen = ({navigation, route}) => {
   const details = useStatementDetails(route.params);
   const {period, jobs, shortPaidJobs, statement} = details;
   const {openSheet} = useDialog();
+  const markedJobs = shortPaidJobs.map(({job}) => job);
 
   const openMatching = () =>
     navigation.navigate(ROUTES.statementImport, {period});
@@ -66,7 +67,10 @@ const PayStatementScreen = ({navigation, route}) => {
             jobs.length > 0
               ? 'Tap a job that was paid wrong'
               : 'None on these dates',
-          data: jobs,
+          data: [
+            ...markedJobs,
+            ...jobs.filter(job => !markedJobs.includes(job)),
+          ],
         },
       ]}
       renderRow={renderJob}

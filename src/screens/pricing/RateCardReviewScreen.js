@@ -102,13 +102,13 @@ const RateCardReviewScreen = ({navigation, route}) => {
           onEdit={() => correctRow(row)}
         />
       )}
-      listFooter={<Hint>Tap a row to change its name, pay or kind.</Hint>}
       footer={
         selectedRows.length > 0 && (
           <FormFooter form={form} submitLabel={`Save ${selectionText}`} />
         )
-      }
-    />
+      }>
+      <Hint>Tap a row to change its name, pay or kind.</Hint>
+    </ListScreen>
   );
 };
 

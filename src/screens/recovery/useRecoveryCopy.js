@@ -1,16 +1,14 @@
 import HardDriveDownload from 'lucide-react-native/icons/hard-drive-download';
 import {useDialog} from '~context/DialogContext';
 import {useServices} from '~context/ServicesContext';
+import {createFileName} from '~domain/fileName';
 import {formatCount} from '~domain/text';
 import usePressGuard from '~hooks/usePressGuard';
 import createBackupChunks, {
   countRecords,
 } from '~redux/persistence/createBackupChunks';
 import recoverDataSet from '~redux/persistence/recoverDataSet';
-import {
-  createBackupFileName,
-  describeDataSet,
-} from '~screens/settings/backupFile';
+import describeDataSet from '~screens/settings/describeDataSet';
 
 const FAILURE_TITLE = "Couldn't save a copy";
 
@@ -54,7 +52,7 @@ const useRecoveryCopy = () => {
       title: 'Writing the copy',
       task: reportProgress =>
         files.exportFile(
-          createBackupFileName(),
+          createFileName('backup', 'json'),
           createBackupChunks(dataSet, {formatVersion, reportProgress}),
         ),
     });

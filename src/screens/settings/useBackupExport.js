@@ -3,12 +3,12 @@ import {useDialog} from '~context/DialogContext';
 import {usePersistence} from '~context/PersistenceContext';
 import {useServices} from '~context/ServicesContext';
 import {useToast} from '~context/ToastContext';
+import {createFileName} from '~domain/fileName';
 import usePressGuard from '~hooks/usePressGuard';
 import useSave from '~hooks/useSave';
 import createBackupChunks from '~redux/persistence/createBackupChunks';
 import {toDataSet} from '~redux/persistence/dataSet';
 import {markBackupSaved} from '~redux/slices/settingsSlice';
-import {createBackupFileName} from './backupFile';
 
 /** Returns a function that exports all records through the system save dialog. */
 const useBackupExport = () => {
@@ -30,7 +30,7 @@ const useBackupExport = () => {
   const writeBackup = async reportProgress => {
     const dataSet = toDataSet(await getSavedState());
     return files.exportFile(
-      createBackupFileName(),
+      createFileName('backup', 'json'),
       createBackupChunks(dataSet, {reportProgress}),
     );
   };

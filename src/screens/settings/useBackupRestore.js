@@ -9,7 +9,7 @@ import {SAVE_FAILED_MESSAGE} from '~hooks/describeSaveError';
 import usePressGuard from '~hooks/usePressGuard';
 import {toDataSet} from '~redux/persistence/dataSet';
 import parseBackup from '~redux/persistence/parseBackup';
-import {describeDataSet} from './backupFile';
+import describeDataSet from './describeDataSet';
 
 const UNCHANGED_MESSAGE = 'Nothing on this phone was changed.';
 

@@ -5,6 +5,7 @@ import JobRow from '~components/jobs/JobRow';
 import ListScreen from '~components/layout/ListScreen';
 import {formatDateTime} from '~domain/dateFormat';
 import {joinDetails} from '~domain/text';
+import useCsvExport from '~hooks/useCsvExport';
 import usePeriodTotals from '~hooks/usePeriodTotals';
 import Breakdowns from './components/Breakdowns';
 import EarningsChart from './components/EarningsChart';
@@ -22,6 +23,7 @@ const renderJob = job => (
 const SummariesScreen = ({navigation, route}) => {
   const {unit, timestamp} = route.params;
   const totals = usePeriodTotals(unit, timestamp);
+  const exportCsv = useCsvExport();
   const isDay = unit === 'day';
 
   const jobsSection = {
@@ -50,7 +52,10 @@ const SummariesScreen = ({navigation, route}) => {
       sections={[jobsSection]}
       renderRow={renderJob}
       scrollResetKey={totals.range}>
-      <PeriodTotalsCard totals={totals} />
+      <PeriodTotalsCard
+        totals={totals}
+        onExport={() => exportCsv(unit, totals.range.startTimestamp)}
+      />
       {isDay && (
         <Banner
           tone="info"

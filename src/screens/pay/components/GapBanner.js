@@ -3,9 +3,24 @@ import {useCurrency} from '~context/CurrencyContext';
 
 /** Says how much of a short statement's gap the marked jobs explain. */
 const GapBanner = ({
-  details: {status, outstandingCents, markedCents, shortPaidJobs},
+  details: {statement, status, outstandingCents, markedCents, shortPaidJobs},
 }) => {
   const {formatCents} = useCurrency();
+  if (
+    statement.payments.length > 0 &&
+    markedCents > Math.max(0, outstandingCents)
+  ) {
+    return (
+      <Banner
+        tone="warning"
+        message={`You marked ${formatCents(
+          markedCents,
+        )} as short. Other pay on this statement hides ${
+          outstandingCents > 0 ? 'part of it' : 'it'
+        }.`}
+      />
+    );
+  }
   if (status !== 'short') {
     return null;
   }
@@ -23,7 +38,7 @@ const GapBanner = ({
     shortPaidJobs.length === 1
       ? 'The job you marked explains'
       : `The ${shortPaidJobs.length} jobs you marked explain`;
-  return markedCents >= outstandingCents ? (
+  return markedCents === outstandingCents ? (
     <Banner
       tone="success"
       message={`${subject} all ${formatCents(outstandingCents)}.`}

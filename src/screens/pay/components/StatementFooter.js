@@ -71,7 +71,7 @@ const StatementFooter = ({details}) => {
           onPress={() => runGuarded(markPaidInFull)}
         />
       )}
-      {status === 'short' && (
+      {hasDeposit && (status === 'short' || markedCents > 0) && (
         <Button
           label="Share dispute"
           icon={Share}

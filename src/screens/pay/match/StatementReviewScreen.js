@@ -86,14 +86,6 @@ const StatementReviewScreen = ({navigation, route}) => {
       }
       sections={listReviewSections(review)}
       renderRow={(item, {Row}) => <Row item={item} review={review} />}
-      listFooter={
-        isRecorded && (
-          <Hint>
-            Saving replaces this statement's deposit, deductions, retainage and
-            marked jobs.
-          </Hint>
-        )
-      }
       footer={
         <FormFooter
           form={form}
@@ -117,6 +109,12 @@ const StatementReviewScreen = ({navigation, route}) => {
           label="Paid on"
           mode="date"
         />
+        {isRecorded && (
+          <Hint>
+            Saving replaces the deposit, deductions, retainage and marked jobs
+            that this statement has now.
+          </Hint>
+        )}
       </Card>
     </ListScreen>
   );

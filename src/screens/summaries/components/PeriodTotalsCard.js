@@ -1,4 +1,5 @@
-import Badge from '~components/feedback/Badge';
+import Share from 'lucide-react-native/icons/share';
+import IconButton from '~components/controls/IconButton';
 import Card from '~components/layout/Card';
 import Divider from '~components/layout/Divider';
 import Metric from '~components/layout/Metric';
@@ -9,19 +10,24 @@ import {formatCount} from '~domain/text';
 import useShiftTime from '~hooks/useShiftTime';
 import {getProfitColor} from '~theme/colors';
 
-const PeriodTotalsCard = ({totals}) => {
+const PeriodTotalsCard = ({totals, onExport}) => {
   const {range, jobs, earningsCents, expensesCents, profitCents} = totals;
   const shiftTimeMs = useShiftTime(range);
   return (
     <Card>
       <WrapRow isSpread>
         <Metric
-          label="Profit"
+          label={`Profit from ${formatCount(jobs.length, 'job')}`}
           cents={profitCents}
           variant="display"
           color={getProfitColor(profitCents)}
         />
-        <Badge label={formatCount(jobs.length, 'job')} />
+        <IconButton
+          label="Export a spreadsheet"
+          icon={Share}
+          variant="secondary"
+          onPress={onExport}
+        />
       </WrapRow>
       <Divider />
       <WrapRow>
