@@ -80,7 +80,15 @@ const readTypedLine = ({label, amountText}) => ({
   isTyped: true,
 });
 
-const readCells = (rowCells, layout) => {
+/** Takes the longest of `nameCells`, since a shorter one is a code or a unit. */
+const pickName = (nameCells, rowText) => {
+  const nameWithCommas = nameCells.join(', ');
+  return rowText.includes(nameWithCommas)
+    ? nameWithCommas
+    : nameCells.sort((first, second) => second.length - first.length)[0];
+};
+
+const readCells = ({cells: rowCells, text}, layout) => {
   const kindText = rowCells.length > 2 ? rowCells.find(parseKind) : undefined;
   const isNameCell = cell =>
     cell !== '' && cell !== kindText && !isAmountCell(cell);
@@ -98,11 +106,7 @@ const readCells = (rowCells, layout) => {
   const cells = joinSplitAmount(rowCells, payIndex, layout);
   const hasSecondAmount = cells.slice(payIndex + 1).some(isAmountCell);
   return {
-    // A shorter text before the pay is a code or a unit.
-    name: cells
-      .slice(0, payIndex)
-      .filter(isNameCell)
-      .sort((first, second) => second.length - first.length)[0],
+    name: pickName(cells.slice(0, payIndex).filter(isNameCell), text),
     payText: cells[payIndex],
     kindText,
     problem: hasSecondAmount
@@ -162,7 +166,7 @@ const readBareRows = ({rows, delimiter}) => {
   const entries = rows.map((row, index) => {
     const form = forms[index];
     if (form === 'cells' || (form === 'either' && cellsCount > typedCount)) {
-      return readCells(row.cells, layout);
+      return readCells(row, layout);
     }
     const entry = readTypedLine(splitTypedLine(row.text));
     const isAmbiguous = form === 'either' && cellsCount === typedCount;

@@ -89,13 +89,13 @@ export const getUsualCellCount = rows => {
 
 /**
  * Rejoins an unquoted "1,250.00" or "12,50" at `index`, which a comma delimiter
- * split and so left `cells` longer than `cellCount`.
+ * split. The signs are more `cells` than `cellCount`, or a currency symbol.
  */
 export const joinSplitAmount = (cells, index, {cellCount, delimiter}) => {
   const joinedCell = `${cells[index]},${cells[index + 1]}`;
   const isSplit =
     delimiter === ',' &&
-    cells.length > cellCount &&
+    (cells.length > cellCount || /^\p{Sc}\d+,\d{3}/u.test(joinedCell)) &&
     /^\d\d/.test(cells[index + 1]) &&
     isAmountCell(joinedCell);
   return isSplit

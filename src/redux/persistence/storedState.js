@@ -59,12 +59,22 @@ export const parseStoredValue = (key, text) => {
   return Object.freeze(value);
 };
 
+const parsePage = (key, text) => {
+  const page = parseStoredValue(key, text);
+  for (const id in page) {
+    if (page[id]?.id !== id) {
+      throw new Error(`The page "${key}" has no record under id ${id}`);
+    }
+  }
+  return page;
+};
+
 const parsePages = (name, entries) => {
   const pages = {};
   for (const [key, text] of Object.entries(entries)) {
     const {sliceName, pageIndex} = parseStorageKey(key);
     if (sliceName === name && text !== '{}') {
-      pages[pageIndex] = parseStoredValue(key, text);
+      pages[pageIndex] = parsePage(key, text);
     }
   }
   return pages;

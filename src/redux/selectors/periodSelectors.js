@@ -48,34 +48,40 @@ export const selectExpensesInRange = createSelector(
   (pages, start, end) => queryExpensesByDate(pages, toDate(start), toDate(end)),
 );
 
-export const selectPeriodUnit = (_state, unit) => unit;
-
-/** (state, unit, timestamp) → the period's range, using the week start setting. */
-const selectPeriodRange = createSelector(
-  [selectPeriodUnit, (_state, _unit, timestamp) => timestamp, selectWeekStart],
-  getPeriodRange,
-);
-
-const selectPeriodJobs = (state, unit, timestamp) =>
-  selectCompletedJobsInRange(state, selectPeriodRange(state, unit, timestamp));
-
-const selectPeriodExpenses = (state, unit, timestamp) =>
-  selectExpensesInRange(state, selectPeriodRange(state, unit, timestamp));
-
-/**
- * (state, unit, timestamp) → the period's totals and the records behind them.
- * A day counts day-scope expenses only.
- */
-export const selectPeriodTotals = createSelector(
-  [selectPeriodUnit, selectPeriodRange, selectPeriodJobs, selectPeriodExpenses],
-  (unit, range, jobs, datedExpenses) => {
+const selectRangeTotals = createSelector(
+  [
+    selectRangeStart,
+    selectRangeEnd,
+    (_state, _range, unit) => unit,
+    selectCompletedJobsInRange,
+    selectExpensesInRange,
+  ],
+  (startTimestamp, endTimestamp, unit, jobs, datedExpenses) => {
     const expenses =
       unit === 'day'
         ? datedExpenses.filter(expense => expense.scope === 'day')
         : datedExpenses;
     const earningsCents = sumJobTotals(jobs);
     const expensesCents = sumExpenses(expenses);
-    const profitCents = earningsCents - expensesCents;
-    return {range, jobs, expenses, earningsCents, expensesCents, profitCents};
+    return {
+      unit,
+      range: {startTimestamp, endTimestamp},
+      jobs,
+      expenses,
+      earningsCents,
+      expensesCents,
+      profitCents: earningsCents - expensesCents,
+    };
   },
 );
+
+/**
+ * Selects a period's totals and the records behind them. A day counts day-scope
+ * expenses only. The range is not memoized, since the time zone can change.
+ */
+export const selectPeriodTotals = (state, unit, timestamp) =>
+  selectRangeTotals(
+    state,
+    getPeriodRange(unit, timestamp, selectWeekStart(state)),
+    unit,
+  );

@@ -1,12 +1,12 @@
 import {createSelector} from '@reduxjs/toolkit';
 import {splitRange} from '~domain/summary';
-import {selectPeriodTotals, selectPeriodUnit} from './periodSelectors';
+import {selectPeriodTotals} from './periodSelectors';
 
 /** (state, unit, timestamp) → [{unit, range, cents}] per day, or per month of a year. */
 export const selectEarningsBars = createSelector(
-  [selectPeriodUnit, selectPeriodTotals],
-  (periodUnit, totals) => {
-    const unit = periodUnit === 'year' ? 'month' : 'day';
+  [selectPeriodTotals],
+  totals => {
+    const unit = totals.unit === 'year' ? 'month' : 'day';
     const bars = splitRange(totals.range, unit).map(range => ({
       unit,
       range,

@@ -1,9 +1,9 @@
 import {useEffect, useEffectEvent} from 'react';
 import {useForm, useWatch} from 'react-hook-form';
-import useDiscardGuard from '~components/forms/useDiscardGuard';
 import {validateSsid, validateWifiPassword} from '~domain/wifi';
 import useSave from '~hooks/useSave';
 import {updateJob} from '~redux/slices/jobsSlice';
+import useJobDraftGuard from './useJobDraftGuard';
 
 const AUTOSAVE_DELAY_MS = 600;
 
@@ -63,7 +63,7 @@ const useWifiForm = job => {
     return () => clearTimeout(timer);
   }, [ssid, password]);
 
-  useDiscardGuard(hasUnsavedInput, saveDetails);
+  useJobDraftGuard(job.id, hasUnsavedInput, saveDetails);
 
   return {
     control,

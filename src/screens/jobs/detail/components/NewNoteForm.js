@@ -3,12 +3,12 @@ import {StyleSheet, View} from 'react-native';
 import IconButton from '~components/controls/IconButton';
 import Banner from '~components/feedback/Banner';
 import TextField from '~components/forms/TextField';
-import useDiscardGuard from '~components/forms/useDiscardGuard';
 import {validateRequiredNote} from '~domain/fieldRules';
 import {createNote} from '~domain/job';
 import useSaveForm from '~hooks/useSaveForm';
 import {addNote} from '~redux/slices/jobsSlice';
 import {SIZES, SPACING} from '~theme/metrics';
+import useJobDraftGuard from '../useJobDraftGuard';
 
 const NewNoteForm = ({jobId, onSaved}) => {
   const form = useSaveForm({
@@ -17,7 +17,7 @@ const NewNoteForm = ({jobId, onSaved}) => {
     onSaved,
   });
   const {errors, isDirty} = form.formState;
-  useDiscardGuard(isDirty);
+  useJobDraftGuard(jobId, isDirty);
 
   return (
     <>

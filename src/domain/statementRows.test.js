@@ -1,0 +1,78 @@
+import {formatCleanTable, TABLE_FORMS} from '../../test/tableForms';
+import {sortStatementRows} from './statementRows';
+import {readStatementTable} from './statementTable';
+
+const ROWS = [
+  ['Work order', 'Description', 'Amount'],
+  ['884213', 'Install', '45.00'],
+  ['884220', 'Fiber build', '1250.00'],
+  ['870001', 'Chargeback', '-28.00'],
+];
+
+const sortRows = text => {
+  const table = readStatementTable(text, new Set(['884213', '884220']));
+  return sortStatementRows(table, table.suggestedColumns);
+};
+
+test.each([
+  ['nothing unusual', formatCleanTable],
+  [
+    'only spaces, as copied from a PDF',
+    rows => formatCleanTable(rows, '  ').replace('1250', '1,250'),
+  ],
+  ...TABLE_FORMS,
+])('reads a statement with %s', (_name, formatTable) => {
+  expect(sortRows(formatTable(ROWS))).toMatchObject({
+    payRows: [
+      {workOrder: '884213', cents: 4500},
+      {workOrder: '884220', cents: 125000},
+    ],
+    negativeRows: [{workOrder: '870001', cents: -2800}],
+    unreadableRows: [],
+  });
+});
+
+test.each([
+  '-28.00',
+  '(28.00)',
+  '($28.00)',
+  '-$28.00',
+  '$-28.00',
+  '28.00-',
+  '−28.00',
+])('reads %p as negative', amount => {
+  expect(sortRows(`WO,Amount\n884213,${amount}`).negativeRows).toMatchObject([
+    {cents: -2800},
+  ]);
+});
+
+test('suggests the paid column over the billed one', () => {
+  expect(
+    sortRows('WO,Amount,Paid,YTD\n884213,65.00,45.00,900.00').payRows,
+  ).toMatchObject([{cents: 4500}]);
+});
+
+test('skips a total that has no label', () => {
+  expect(
+    sortRows('WO,Amount\n884213,45.00\n884220,5.00\n,50.00').payRows,
+  ).toHaveLength(2);
+});
+
+test('keeps a job row whose description is a total word', () => {
+  expect(
+    sortRows('WO,Description,Amount\n884213,Deposit,45.00').payRows,
+  ).toHaveLength(1);
+});
+
+test.each([
+  ['WO,Amount\n884213,pending', '“pending” is not an amount'],
+  ['WO,Amount\n884213,1000000', 'the amount is over 999,999.99'],
+  [
+    'WO,Work,Qty,Amount\n884213,Install, modem,1,45.00',
+    'it has more columns than the other rows',
+  ],
+])('reports the unreadable row of %p', (text, problem) => {
+  expect(sortRows(text).unreadableRows).toMatchObject([
+    {rowNumber: 2, problem},
+  ]);
+});
