@@ -11,10 +11,14 @@ const SETTLE_MS = 700;
 
 const CONTROL_ROLES = /^(button|tab|radio|checkbox|switch)$/;
 
+const TIME_STEP_MS = 100;
+
+/** Advances in steps, because a render between two timers may start the second. */
 export const advanceTime = async (durationMs = SETTLE_MS) => {
-  // The first `act` commits pending renders, whose effects may start timers.
   await act(async () => {});
-  await act(() => jest.advanceTimersByTimeAsync(durationMs));
+  for (let elapsedMs = 0; elapsedMs < durationMs; elapsedMs += TIME_STEP_MS) {
+    await act(() => jest.advanceTimersByTimeAsync(TIME_STEP_MS));
+  }
 };
 
 export const launchAppWithStorage = async storage => {
@@ -73,9 +77,9 @@ export const pickDateTime = async (fieldLabel, timeText) => {
   await pressControls('Done');
 };
 
-/** Returns the row or figure that a screen reader speaks together with `text`. */
+/** Returns the first row or figure that a screen reader speaks together with `text`. */
 export const getTextGroup = text => {
-  let element = screen.getByText(text).parent;
+  let element = screen.getAllByText(text)[0].parent;
   while (element.type !== 'View' || !element.props.accessible) {
     element = element.parent;
   }

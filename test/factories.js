@@ -1,6 +1,6 @@
 // Small record builders. Times are local: toLocalTime('2027-01-08 09:00').
 import {createEquipmentKind, createPriceItem} from '~domain/catalog';
-import {createExpense} from '~domain/expense';
+import {createDeduction, createExpense} from '~domain/expense';
 import {createId} from '~domain/id';
 import {createJob} from '~domain/job';
 import {createDeviceEntry, insertDevice} from '~domain/jobEquipment';
@@ -10,6 +10,8 @@ import {
   createPriceLine,
   updateJobTotal,
 } from '~domain/jobPay';
+import {createPayStatement} from '~domain/payStatement';
+import {addDays} from '~domain/period';
 import {DEFAULT_SETTINGS} from '~domain/settings';
 
 export const toLocalTime = text => new Date(text.replace(' ', 'T')).getTime();
@@ -118,3 +120,28 @@ export const buildDataSet = ({settings, ...collections} = {}) => ({
   payStatements: [],
   ...collections,
 });
+
+export const buildPayment = (amountCents, date = '2027-01-08') => ({
+  id: createId(),
+  date,
+  amountCents,
+  sourceStatementId: null,
+});
+
+/** Builds a one-week statement with a deposit of `depositCents`. */
+export const buildStatement = (startDate, depositCents, fields) =>
+  createPayStatement({
+    id: createId(),
+    startDate,
+    endDate: addDays(startDate, 6),
+    payments: [buildPayment(depositCents)],
+    ...fields,
+  });
+
+export const buildChargeback = (statement, amountCents) =>
+  createDeduction({
+    payStatementId: statement.id,
+    deductionKind: 'chargeback',
+    date: '2027-01-08',
+    amountCents,
+  });
