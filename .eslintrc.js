@@ -87,7 +87,14 @@ module.exports = {
       },
     },
     {
-      files: ['dev/**', 'test/**', 'bench/**', '*.test.js', '*.config.js'],
+      files: [
+        'dev/**',
+        'test/**',
+        'bench/**',
+        'scripts/**',
+        '*.test.js',
+        '*.config.js',
+      ],
       env: {browser: true, node: true, jest: true},
     },
     {

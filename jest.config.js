@@ -12,7 +12,7 @@ const UNTRANSPILED_PACKAGES = [
 
 module.exports = {
   preset: '@react-native/jest-preset',
-  roots: ['src', 'dev', 'test'],
+  roots: ['src', 'test'],
   testMatch: ['**/*.test.js'],
   testEnvironment: './test/jest/TimeZoneEnvironment.js',
   resolver: './test/jest/resolveModule.js',
