@@ -1,6 +1,6 @@
 import {StyleSheet, View} from 'react-native';
 import Text from '~components/base/Text';
-import useScreenSpace from '~components/layout/useScreenSpace';
+import useEqualMinWidth from '~components/layout/useEqualMinWidth';
 import {useTheme} from '~context/ThemeContext';
 import {RADIUS, SPACING} from '~theme/metrics';
 import Touchable from './Touchable';
@@ -30,8 +30,7 @@ const SegmentedControl = ({
 }) => {
   const {colors} = useTheme();
   const {track, color, selectedFill, selectedColor} = VARIANTS[variant];
-  // Segments are equally wide until a label at a large text size needs more.
-  const minWidth = `${(useScreenSpace().isNarrow ? 80 : 99) / options.length}%`;
+  const minWidth = useEqualMinWidth(options.length);
   return (
     <View
       role="radiogroup"

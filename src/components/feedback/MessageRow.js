@@ -21,7 +21,11 @@ const MessageRow = ({icon, iconColor, message, color, action, role, style}) => {
           {message}
         </Text>
       </View>
-      {action && <LinkButton {...action} />}
+      {action && (
+        <View style={styles.action}>
+          <LinkButton {...action} />
+        </View>
+      )}
     </View>
   );
 };
@@ -48,6 +52,8 @@ const styles = StyleSheet.create({
     paddingVertical: 10,
     pointerEvents: 'none',
   },
+  // Yoga ignores the flexBasis of a row's only flexible child, so this one flexes too.
+  action: {flexShrink: 1},
 });
 
 export default MessageRow;

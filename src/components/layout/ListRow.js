@@ -86,7 +86,8 @@ const styles = StyleSheet.create({
     columnGap: SPACING.sm,
   },
   titles: {flexGrow: 1, flexShrink: 1},
-  value: {alignItems: 'flex-end', maxWidth: '100%'},
+  // Yoga ignores the flexBasis of a row's only flexible child, so this one flexes too.
+  value: {flexShrink: 1, alignItems: 'flex-end', maxWidth: '100%'},
 });
 
 export default ListRow;

@@ -1,18 +1,18 @@
-import {StyleSheet, View} from 'react-native';
+import {Platform, StyleSheet, View} from 'react-native';
 import Icon from '~components/base/Icon';
 import Text from '~components/base/Text';
 import Touchable from '~components/controls/Touchable';
 import {useTheme} from '~context/ThemeContext';
 import {SIZES, SPACING} from '~theme/metrics';
-import useScreenSpace from './useScreenSpace';
+import useEqualMinWidth from './useEqualMinWidth';
+
+// VoiceOver has no trait for a tab.
+const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
 
 /** The bar of a bottom tab navigator. Each screen's options hold `title` and `icon`. */
 const TabBar = ({state, descriptors, navigation, insets}) => {
   const {colors} = useTheme();
-  // Tabs are equally wide unless the longest label needs the others' space.
-  const minWidth = `${
-    (useScreenSpace().isNarrow ? 80 : 99) / state.routes.length
-  }%`;
+  const minWidth = useEqualMinWidth(state.routes.length);
   return (
     <View
       role="tablist"
@@ -31,7 +31,7 @@ const TabBar = ({state, descriptors, navigation, insets}) => {
         return (
           <Touchable
             key={route.key}
-            role="tab"
+            role={TAB_ROLE}
             aria-label={title}
             aria-selected={isSelected}
             onPress={() => navigation.navigate(route.name, route.params)}

@@ -42,6 +42,8 @@ const Backdrop = ({title, onDismiss, onPressScrim, style, children}) => {
         style={StyleSheet.absoluteFill}
       />
       <View
+        // A flattened view would not receive the escape gesture.
+        collapsable={false}
         role="dialog"
         aria-label={title}
         onAccessibilityEscape={onDismiss}

@@ -1,5 +1,5 @@
 import X from 'lucide-react-native/icons/x';
-import {ScrollView, StyleSheet, View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {useKeyboardState} from 'react-native-keyboard-controller';
 import Animated, {useAnimatedStyle} from 'react-native-reanimated';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
@@ -9,6 +9,7 @@ import InlineIconButton from '~components/controls/InlineIconButton';
 import {useTheme} from '~context/ThemeContext';
 import {RADIUS, SPACING} from '~theme/metrics';
 import Backdrop from './Backdrop';
+import SheetScrollView from './SheetScrollView';
 
 const SLIDE_DISTANCE = 80;
 
@@ -41,12 +42,9 @@ const Sheet = ({title, footer, onDismiss, children}) => {
           </Text>
           <InlineIconButton label="Close" icon={X} onPress={dismissSheet} />
         </View>
-        <ScrollView
-          alwaysBounceVertical={false}
-          keyboardShouldPersistTaps="handled"
-          contentContainerStyle={styles.content}>
+        <SheetScrollView contentStyle={styles.content}>
           {children}
-        </ScrollView>
+        </SheetScrollView>
         {footer && <View style={styles.content}>{footer}</View>}
       </Animated.View>
     </Backdrop>

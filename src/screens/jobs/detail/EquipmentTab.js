@@ -1,6 +1,7 @@
 import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import Trash from 'lucide-react-native/icons/trash-2';
+import {useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import DraggableFlatList from 'react-native-draggable-flatlist';
 import Hint from '~components/feedback/Hint';
@@ -29,6 +30,16 @@ const EquipmentTab = ({job}) => {
   const {openSheet} = useDialog();
   const activeCount = devices.filter(device => device.active).length;
   const hasDevices = devices.length > 0;
+  const [listKey, setListKey] = useState(0);
+
+  const dropDevice = ({data}) => {
+    if (data.some((device, index) => device.position !== index)) {
+      saveOrder(data);
+    } else {
+      // The list clears its drag state only when the order changes, or on a remount.
+      setListKey(key => key + 1);
+    }
+  };
 
   const renderDevice = ({item: device, drag, isActive}) => {
     const isFirst = device.position === 0;
@@ -65,10 +76,11 @@ const EquipmentTab = ({job}) => {
 
   return (
     <DraggableFlatList
+      key={listKey}
       data={devices}
       keyExtractor={device => device.id}
       renderItem={renderDevice}
-      onDragEnd={({data}) => saveOrder(data)}
+      onDragEnd={dropDevice}
       activationDistance={10}
       animationConfig={DROP_ANIMATION}
       containerStyle={styles.list}
