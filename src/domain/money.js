@@ -1,6 +1,7 @@
 import {formatInteger} from './text';
 
-const CURRENCY_SYMBOL = /^\p{Sc}\s*|\s*\p{Sc}$/u;
+// The cent sign is excluded, or "35¢" would be read as 35.00.
+const CURRENCY_SYMBOL = /^(?!¢)\p{Sc}\s*|\s*(?!¢)\p{Sc}$/u;
 
 // Each pattern captures the whole part and the fraction. "1.255" matches none:
 // it is either three decimals or a grouped 1255.

@@ -10,12 +10,17 @@ const matchRows = (rows, periodJobs = [job], otherJobs = []) =>
     indexJobsByWorkOrder([...periodJobs, ...otherJobs]),
   );
 
-test.each(['884213', '#884213', 'wo 884213', 'WO-00884213', 'W.O. # 884 213'])(
-  'matches the work order %p',
-  workOrder => {
-    expect(matchRows([[workOrder, 6500]]).paidRight).toHaveLength(1);
-  },
-);
+test.each([
+  '884213',
+  '884,213',
+  '884213.0',
+  '#884213',
+  'wo 884213',
+  'WO-00884213',
+  'W.O. # 884 213',
+])('matches the work order %p', workOrder => {
+  expect(matchRows([[workOrder, 6500]]).paidRight).toHaveLength(1);
+});
 
 test('sums the rows of one work order', () => {
   expect(

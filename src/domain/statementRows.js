@@ -42,6 +42,14 @@ const readRow = (row, {layout, workOrderIndex, amountIndex, corrections}) => {
   };
 };
 
+/** A total word after a work order describes that job, so only earlier cells count. */
+const isStatementTotal = ({cells}, workOrderIndex) => {
+  const hasWorkOrder = looksLikeWorkOrder(cells[workOrderIndex] ?? '');
+  return isTotalRow({
+    cells: hasWorkOrder ? cells.slice(0, workOrderIndex) : cells,
+  });
+};
+
 /** Whether the last of `entries` only repeats the sum of the others. */
 const endsWithBareTotal = entries =>
   entries.length > 1 &&
@@ -68,7 +76,7 @@ export const sortStatementRows = (
   const isBodyRow = (entry, index) =>
     index >= bodyStart &&
     entry.text !== header?.text &&
-    (looksLikeWorkOrder(entry.workOrder) || !isTotalRow(rows[index]));
+    !isStatementTotal(rows[index], workOrderIndex);
 
   const bodyEntries = entries.filter(isBodyRow);
   const readEntries = bodyEntries.filter(entry => !entry.problem);

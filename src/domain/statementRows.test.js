@@ -52,6 +52,16 @@ test('suggests the paid column over the billed one', () => {
   ).toMatchObject([{cents: 4500}]);
 });
 
+test('skips a total row that also sums the work orders', () => {
+  expect(
+    sortRows('Date,WO,Amount\nDec 21,884213,45.00\nTotal,884213,45.00').payRows,
+  ).toHaveLength(1);
+});
+
+test('refuses a header with no rows under it', () => {
+  expect(() => sortRows('WO,Amount')).toThrow('no rows');
+});
+
 test('skips a total that has no label', () => {
   expect(
     sortRows('WO,Amount\n884213,45.00\n884220,5.00\n,50.00').payRows,

@@ -131,6 +131,9 @@ export const readStatementTable = (text, knownKeys) => {
   const headings = header?.cells ?? [];
   const bodyRows = rows.slice(rows.indexOf(header) + 1);
   const columnCount = Math.max(...rows.map(row => row.cells.length));
+  if (bodyRows.length === 0) {
+    throw new FileError('There are no rows under the headings.');
+  }
   if (columnCount < 2 || columnCount > MAX_COLUMN_COUNT) {
     throw new FileError(
       `Each row needs a work order and an amount, in a table of up to ${MAX_COLUMN_COUNT} columns.`,

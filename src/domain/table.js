@@ -13,6 +13,9 @@ const BINARY_SIGNATURES = ['PK\x03\x04', '%PDF'];
 // A semicolon before a space and a word is punctuation.
 const DELIMITER_PATTERNS = {'\t': /\t/, ';': /;(?! \p{L})/u};
 
+// Byte order and direction marks, but not the joiner inside an emoji.
+const INVISIBLE_MARKS = /(?!\u200D)\p{Cf}/gu;
+
 const assertReadableText = text => {
   if (
     text.length > LIMITS.tableByteCount ||
@@ -56,11 +59,7 @@ const chooseDelimiter = text => {
 };
 
 const cleanText = text =>
-  text
-    .replace(/\p{Cf}/gu, '')
-    .replace(/\s+/g, ' ')
-    .trim()
-    .normalize();
+  text.replace(INVISIBLE_MARKS, '').replace(/\s+/g, ' ').trim().normalize();
 
 const createRow = (rawCells, rowNumber, delimiter) => {
   const cells = rawCells.map(cleanText);

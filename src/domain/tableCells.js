@@ -15,11 +15,13 @@ const NEGATIVE_PATTERNS = [
 const ACCOUNTING_ZERO = /^\p{Sc} ?-$/u;
 
 const LABEL_SEPARATOR = String.raw`(?: ?[:=] ?| [-–—] | ?\.{2,} ?|,? )`;
-const TRAILING_AMOUNT = String.raw`(\(?-?(?:\p{Sc} ?)?-?[\d.,]*\d(?: ?\p{Sc})?\)?)`;
+// Babel expands \p{Sc} for Hermes only in regular expression literals.
+const SYMBOL = String.raw`[$¢-¥\u20A0-\u20CF]`;
+const TRAILING_AMOUNT = String.raw`(\(?-?(?:${SYMBOL} ?)?-?[\d.,]*\d(?: ?${SYMBOL})?\)?)`;
 const UNIT_SUFFIX = String.raw`(?: each| ea\.?| per \w+| ?/ ?[a-z]+)?`;
 const TYPED_LINE = new RegExp(
   `^(.*?\\S)${LABEL_SEPARATOR}${TRAILING_AMOUNT}${UNIT_SUFFIX}$`,
-  'iu',
+  'i',
 );
 
 const TOTAL_WORD = /^((sub-?)?totals?|sum|net|gross|deposit)$/;
