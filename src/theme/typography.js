@@ -26,7 +26,7 @@ export const TEXT_VARIANTS = {
   display: createVariant(FONTS.bold, 36, 48, 1.2),
   title: createVariant(FONTS.bold, 21, 30, 1.5),
   heading: createVariant(FONTS.bold, 16, 24, 1.8),
-  button: createVariant(FONTS.semiBold, 15, 22),
+  button: createVariant(FONTS.semiBold, 15, 22, 1.5),
   input: createVariant(FONTS.regular, 15, 22),
   body: createVariant(FONTS.regular, 14, 20),
   bodyStrong: createVariant(FONTS.semiBold, 14, 20),

@@ -93,7 +93,7 @@ test('check 7: completing a job opens the survey text and shows when it was sent
       body: 'Hi Dana Whitfield, a survey about Jan 8 is coming.',
     },
   ]);
-  expect(screen.getByText('Survey sent Today, 2:00 PM')).toBeOnTheScreen();
+  expect(screen.getByText('Survey sent · Today, 2:00 PM')).toBeOnTheScreen();
 });
 
 test('check 8: 2 modems in the Custom calculator add their lines and 10.00', async () => {

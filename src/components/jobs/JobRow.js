@@ -12,6 +12,7 @@ const JobRow = ({job, subtitle, hasStatus = false}) => {
   return (
     <ListRow
       title={getJobTitle(job)}
+      titleLineCount={2}
       subtitle={subtitle}
       subtitleLineCount={2}
       value={

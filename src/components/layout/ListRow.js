@@ -27,6 +27,7 @@ const ListRow = ({
   leading,
   title,
   titleColor = 'text',
+  titleLineCount,
   subtitle,
   subtitleColor = 'textMuted',
   subtitleLineCount,
@@ -42,7 +43,10 @@ const ListRow = ({
       {icon ? <IconTile icon={icon} color={titleColor} /> : leading}
       <View style={styles.body}>
         <View style={[styles.titles, {flexBasis: MIN_TITLE_WIDTH * fontScale}]}>
-          <Text variant="bodyStrong" color={titleColor}>
+          <Text
+            variant="bodyStrong"
+            color={titleColor}
+            numberOfLines={titleLineCount}>
             {title}
           </Text>
           {Boolean(subtitle) && (

@@ -23,7 +23,7 @@ const Metric = ({
 );
 
 const styles = StyleSheet.create({
-  metric: {minWidth: '48%', maxWidth: '100%'},
+  metric: {minWidth: '45%', maxWidth: '100%'},
 });
 
 export default Metric;

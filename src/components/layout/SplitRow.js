@@ -2,7 +2,7 @@ import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {SPACING} from '~theme/metrics';
 
 // Below this width at the default text size, `control` wraps under the row.
-const MIN_ROW_WIDTH = 138;
+const MIN_ROW_WIDTH = 168;
 
 /** A pressable row with a separate `control` at its end. */
 const SplitRow = ({control, style, children}) => {

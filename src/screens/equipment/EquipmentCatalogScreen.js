@@ -36,7 +36,7 @@ const EquipmentCatalogScreen = () => {
       header={
         <ScreenHeader
           title="Equipment catalog"
-          subtitle="What you install, and what each unit pays"
+          subtitle="What you install, and its pay"
         />
       }
       sections={[{key: 'kinds', data: kinds}]}

@@ -8,6 +8,7 @@ import Button from '~components/controls/Button';
 import ButtonRow from '~components/controls/ButtonRow';
 import EmptyView from '~components/feedback/EmptyView';
 import ListScreen from '~components/layout/ListScreen';
+import useScreenSpace from '~components/layout/useScreenSpace';
 import {ROUTES} from '~constants/routes';
 import {useCurrency} from '~context/CurrencyContext';
 import {sumJobTotals} from '~domain/jobPay';
@@ -30,6 +31,7 @@ const HomeScreen = ({navigation}) => {
   const scheduledJobs = useSelector(selectScheduledJobs);
   const {runNextStep} = useJobStatus();
   const {formatCents} = useCurrency();
+  const {isShort} = useScreenSpace();
 
   const upNextSection = {
     key: 'upNext',
@@ -43,6 +45,9 @@ const HomeScreen = ({navigation}) => {
 
   const openSummary = unit =>
     navigation.navigate(ROUTES.summaries, {unit, timestamp: null});
+
+  // In a short window the next step comes before this card.
+  const profitCard = <ProfitCard onOpenSummary={openSummary} />;
 
   return (
     <ListScreen
@@ -67,7 +72,7 @@ const HomeScreen = ({navigation}) => {
         </ButtonRow>
       }>
       <OverdueShiftBanner />
-      <ProfitCard onOpenSummary={openSummary} />
+      {!isShort && profitCard}
       {activeJob && (
         <ActiveJobCard
           job={activeJob}
@@ -92,6 +97,7 @@ const HomeScreen = ({navigation}) => {
           message="New jobs line up here in time order."
         />
       )}
+      {isShort && profitCard}
     </ListScreen>
   );
 };

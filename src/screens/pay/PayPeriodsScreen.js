@@ -60,7 +60,7 @@ const PayPeriodsScreen = ({navigation}) => {
       header={
         <ScreenHeader
           title="Check my pay"
-          subtitle="What you earned against what you were paid">
+          subtitle="Earned against paid, week by week">
           <HeaderTotals
             primary={{
               label: 'Short-paid',

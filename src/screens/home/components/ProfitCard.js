@@ -10,11 +10,12 @@ import usePeriodTotals from '~hooks/usePeriodTotals';
 import {getProfitColor} from '~theme/colors';
 import {SPACING} from '~theme/metrics';
 
-// The window width, at the default text size, that the three columns need.
-const MIN_TABLE_WIDTH = 310;
+// At the default text size the table needs this width, plus some per character.
+const TABLE_BASE_WIDTH = 150;
+const CHARACTER_WIDTH = 9;
 
-const PeriodProfit = ({title, unit, isColumn, onOpenSummary}) => {
-  const {expensesCents, profitCents} = usePeriodTotals(unit);
+const PeriodProfit = ({title, totals, isColumn, onOpenSummary}) => {
+  const {unit, expensesCents, profitCents} = totals;
   const {formatCents} = useCurrency();
   const profitColor = getProfitColor(profitCents);
   return (
@@ -46,7 +47,14 @@ const PeriodProfit = ({title, unit, isColumn, onOpenSummary}) => {
 
 const ProfitCard = ({onOpenSummary}) => {
   const {width, fontScale} = useWindowDimensions();
-  const isTable = width / fontScale >= MIN_TABLE_WIDTH;
+  const {formatCents} = useCurrency();
+  const day = usePeriodTotals('day');
+  const week = usePeriodTotals('week');
+  const characterCount = `${formatCents(day.profitCents)}${formatCents(
+    week.profitCents,
+  )}`.length;
+  const isTable =
+    width / fontScale >= TABLE_BASE_WIDTH + characterCount * CHARACTER_WIDTH;
   return (
     <Card style={isTable && styles.table}>
       {isTable && (
@@ -61,13 +69,13 @@ const ProfitCard = ({onOpenSummary}) => {
       )}
       <PeriodProfit
         title="Today"
-        unit="day"
+        totals={day}
         isColumn={isTable}
         onOpenSummary={onOpenSummary}
       />
       <PeriodProfit
         title="This week"
-        unit="week"
+        totals={week}
         isColumn={isTable}
         onOpenSummary={onOpenSummary}
       />

@@ -86,23 +86,21 @@ const EquipmentTab = ({job}) => {
       containerStyle={styles.list}
       contentContainerStyle={styles.content}
       ListHeaderComponent={
-        <View style={styles.header}>
-          <SectionTitle
-            title="Equipment"
-            detail={
-              hasDevices
-                ? `${activeCount} of ${devices.length} active`
-                : 'None on this job yet'
-            }
-          />
-        </View>
+        hasDevices && (
+          <View style={styles.header}>
+            <SectionTitle
+              title="Equipment"
+              detail={`${activeCount} of ${devices.length} active`}
+            />
+          </View>
+        )
       }
       ListFooterComponent={
         <View style={[styles.footer, hasDevices && styles.footerAfterRows]}>
           {hasDevices && (
             <Hint>Drag the handle to reorder. Swipe left to remove.</Hint>
           )}
-          <EquipmentPicker onPick={addDeviceOfKind} />
+          <EquipmentPicker hasHint={!hasDevices} onPick={addDeviceOfKind} />
         </View>
       }
     />

@@ -15,7 +15,7 @@ const WifiCodeScreen = ({route}) => {
       header={
         <ScreenHeader
           title="Scan to join"
-          subtitle="Point your phone's camera at the code"
+          subtitle="Point your camera at the code"
           exitButton="close"
         />
       }>

@@ -32,7 +32,7 @@ const JobSearchSheet = ({onClose}) => {
   return (
     <Sheet title="Which job is it for?" onDismiss={onClose}>
       <SearchBox
-        label="Work order, customer or address"
+        label="Work order or customer"
         value={filter.query}
         onChange={query => setFilter({...filter, query})}
       />

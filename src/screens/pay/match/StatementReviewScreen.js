@@ -36,7 +36,7 @@ const ResultBanner = ({review: {match, unreadableRows}}) => {
         message={`${formatCount(
           unreadableRows.length,
           'row',
-        )} could not be read. Fix any that is pay, or its job counts as unpaid.`}
+        )} could not be read. Unread pay is left out until you fix it below.`}
       />
     );
   }

@@ -4,6 +4,7 @@ import Router from 'lucide-react-native/icons/router';
 import {useSelector} from 'react-redux';
 import Chip from '~components/controls/Chip';
 import EmptyView from '~components/feedback/EmptyView';
+import Hint from '~components/feedback/Hint';
 import SectionTitle from '~components/layout/SectionTitle';
 import WrapRow from '~components/layout/WrapRow';
 import {ROUTES} from '~constants/routes';
@@ -11,7 +12,7 @@ import {useDialog} from '~context/DialogContext';
 import {selectEquipmentKinds} from '~redux/selectors/catalogSelectors';
 import EquipmentKindSheet from '~screens/equipment/components/EquipmentKindSheet';
 
-const EquipmentPicker = ({onPick}) => {
+const EquipmentPicker = ({hasHint, onPick}) => {
   const navigation = useNavigation();
   const kinds = useSelector(selectEquipmentKinds);
   const {openSheet} = useDialog();
@@ -58,6 +59,9 @@ const EquipmentPicker = ({onPick}) => {
           />
         ))}
       </WrapRow>
+      {hasHint && (
+        <Hint>No equipment on this job yet. Tap what you install.</Hint>
+      )}
     </>
   );
 };

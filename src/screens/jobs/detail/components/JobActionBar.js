@@ -46,7 +46,7 @@ const JobActionBar = ({job, tabBarProps}) => {
       return (
         <Banner
           tone="success"
-          message={`Survey sent ${formatDateTime(job.surveySmsSentAt)}`}
+          message={`Survey sent · ${formatDateTime(job.surveySmsSentAt)}`}
           action={{label: 'Resend', onPress}}
         />
       );
