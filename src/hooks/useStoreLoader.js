@@ -9,13 +9,12 @@ const RETRY_FAILED_NOTICE = {
   tone: 'danger',
 };
 
-const loadStore = async (storage, {successNotice, failureNotice} = {}) => {
+const loadStore = async (storage, failureNotice) => {
   const loadId = createId();
   try {
     return {
       loadId,
       openedStore: await openStore(storage),
-      notice: successNotice,
     };
   } catch (error) {
     const errorCause =
@@ -41,7 +40,7 @@ const useStoreLoader = storage => {
     setLoad(
       openedStore
         ? {loadId: createId(), openedStore}
-        : await loadStore(storage, {failureNotice: RETRY_FAILED_NOTICE}),
+        : await loadStore(storage, RETRY_FAILED_NOTICE),
     );
 
   const replaceDataSet = async (dataSet, message) => {
@@ -49,7 +48,11 @@ const useStoreLoader = storage => {
     await (openedStore
       ? openedStore.replaceState(state)
       : replaceStoredState(storage, state));
-    setLoad(await loadStore(storage, {successNotice: {message}}));
+    setLoad({
+      loadId: createId(),
+      openedStore: await openStore(storage, {writtenState: state}),
+      notice: {message},
+    });
   };
 
   return {...load, reloadApp, replaceDataSet};

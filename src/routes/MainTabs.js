@@ -11,13 +11,19 @@ import HistoryScreen from '~screens/history/HistoryScreen';
 import HomeScreen from '~screens/home/HomeScreen';
 import MoreScreen from '~screens/more/MoreScreen';
 import SummariesScreen from '~screens/summaries/SummariesScreen';
+import HiddenTabPause from './HiddenTabPause';
 
 const Tabs = createBottomTabNavigator();
 
 const renderTabBar = tabBarProps => <TabBar {...tabBarProps} />;
 
+const renderTab = ({children}) => <HiddenTabPause>{children}</HiddenTabPause>;
+
 const MainTabs = () => (
-  <Tabs.Navigator screenOptions={{headerShown: false}} tabBar={renderTabBar}>
+  <Tabs.Navigator
+    screenOptions={{headerShown: false}}
+    screenLayout={renderTab}
+    tabBar={renderTabBar}>
     <Tabs.Screen
       name={ROUTES.home}
       component={HomeScreen}

@@ -45,6 +45,18 @@ test('export, erase and restore bring back the same totals without a restart', a
   expect(getControl(/^Today:/)).toHaveAccessibleName(/net profit \$70\.00/);
 });
 
+test('a change after a restore survives a restart with the restored records', async () => {
+  const {phone, restartApp} = await openSettings();
+  phone.pickedFileText = buildBackupText({
+    jobs: [buildJob({status: 'onJob', payCents: 700})],
+  });
+
+  await pressControls('Restore from a backup', 'Restore', 'Complete job');
+  await restartApp();
+
+  expect(getTodayEarnings()).toHaveTextContent(/\$7\.00/);
+});
+
 describe('export', () => {
   test('says that the file holds Wi-Fi passwords', async () => {
     await openSettings();

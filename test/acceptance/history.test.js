@@ -62,3 +62,12 @@ test('"Show all jobs" clears a search that found nothing', async () => {
 
   expect(listCustomers()).toHaveLength(3);
 });
+
+test('shows a job that was added while another tab was selected', async () => {
+  await pressControls('Home', 'New job');
+  await fillFields({'Customer name': 'Customer D'});
+
+  await pressControls(/^Save/, 'Back', 'History');
+
+  expect(listCustomers()).toContain('Customer D');
+});

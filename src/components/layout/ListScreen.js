@@ -40,9 +40,13 @@ const ListScreen = ({
 }) => {
   const {isShort} = useScreenSpace();
   const listRef = useRef(null);
+  const lastResetKeyRef = useRef(scrollResetKey);
 
   useEffect(() => {
-    listRef.current.getScrollResponder()?.scrollTo({y: 0, animated: false});
+    if (lastResetKeyRef.current !== scrollResetKey) {
+      lastResetKeyRef.current = scrollResetKey;
+      listRef.current.getScrollResponder()?.scrollTo({y: 0, animated: false});
+    }
   }, [scrollResetKey]);
 
   return (
@@ -73,7 +77,7 @@ const ListScreen = ({
         onEndReached={onEndReached}
         stickySectionHeadersEnabled={false}
         initialNumToRender={12}
-        windowSize={7}
+        windowSize={5}
       />
     </ScreenFrame>
   );

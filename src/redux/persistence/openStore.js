@@ -2,7 +2,11 @@ import {configureStore} from '@reduxjs/toolkit';
 import {persistReducer, persistStore} from 'redux-persist';
 import rootReducer, {rollBackState} from '~redux/rootReducer';
 import createPersistEngine from './createPersistEngine';
-import {readStoredState, replaceStoredState} from './storedState';
+import {
+  readStoredState,
+  replaceStoredState,
+  toStoredValues,
+} from './storedState';
 
 const createPersistedStore = async (engine, shouldCheckState) => {
   const config = {
@@ -31,11 +35,18 @@ const createPersistedStore = async (engine, shouldCheckState) => {
 
 /**
  * Reads `storage` and only then creates the store, so nothing can be written
- * after a failed read. `shouldCheckState` enables Redux Toolkit's immutability
- * and serializability checks, which walk the whole state on every action.
+ * after a failed read. `writtenState`, the state that an erase or a restore has
+ * just stored, replaces that read. `shouldCheckState` enables Redux Toolkit's
+ * immutability and serializability checks, which walk the whole state.
  */
-const openStore = async (storage, {shouldCheckState = false} = {}) => {
-  const engine = createPersistEngine(storage, await readStoredState(storage));
+const openStore = async (
+  storage,
+  {writtenState, shouldCheckState = false} = {},
+) => {
+  const storedState = writtenState
+    ? {state: writtenState, storedValues: toStoredValues(writtenState)}
+    : await readStoredState(storage);
+  const engine = createPersistEngine(storage, storedState);
   const {store, persistor} = await createPersistedStore(
     engine,
     shouldCheckState,

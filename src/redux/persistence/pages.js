@@ -13,8 +13,9 @@ export const indexById = records =>
 export const paginateRecords = records => {
   const pages = {};
   for (let start = 0; start < records.length; start += PAGE_SIZE) {
-    pages[start / PAGE_SIZE] = indexById(
-      records.slice(start, start + PAGE_SIZE),
+    // Immer skips a frozen page, and would otherwise deep-freeze all of them.
+    pages[start / PAGE_SIZE] = Object.freeze(
+      indexById(records.slice(start, start + PAGE_SIZE)),
     );
   }
   return pages;

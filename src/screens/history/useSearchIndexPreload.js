@@ -3,8 +3,8 @@ import {useStore} from 'react-redux';
 import {indexJobPages} from '~redux/selectors/historySelectors';
 import {selectJobPages} from '~redux/selectors/jobSelectors';
 
-const START_DELAY_MS = 100;
-const PAGES_PER_TASK = 8;
+const START_DELAY_MS = 300;
+const PAGES_PER_TASK = 4;
 
 /** Builds the search index in short tasks, so the first keystroke need not. */
 const useSearchIndexPreload = () => {

@@ -11,10 +11,8 @@ import Screen from '~components/layout/Screen';
 import ScreenHeader from '~components/layout/ScreenHeader';
 import SectionTitle from '~components/layout/SectionTitle';
 import {ROUTES} from '~constants/routes';
-import {useCurrency} from '~context/CurrencyContext';
 import {formatDuration} from '~domain/dateFormat';
 import {formatCount} from '~domain/text';
-import {useToday} from '~hooks/useClock';
 import usePeriodTotals from '~hooks/usePeriodTotals';
 import useShiftTime from '~hooks/useShiftTime';
 import {
@@ -22,25 +20,15 @@ import {
   selectJobTypes,
   selectTasks,
 } from '~redux/selectors/catalogSelectors';
-import {selectPayTotals} from '~redux/selectors/paySelectors';
 import BackupReminder from './components/BackupReminder';
+import usePaySummary from './usePaySummary';
 
 const MoreScreen = ({navigation}) => {
   const jobTypeCount = useSelector(selectJobTypes).length;
   const taskCount = useSelector(selectTasks).length;
   const kindCount = useSelector(selectEquipmentKinds).length;
   const weekShiftTimeMs = useShiftTime(usePeriodTotals('week').range);
-  const today = useToday();
-  const {shortCount, shortCents} = useSelector(state =>
-    selectPayTotals(state, today),
-  );
-  const {formatCents} = useCurrency();
-  const paySummary =
-    shortCount > 0
-      ? `${formatCount(shortCount, 'statement')} short by ${formatCents(
-          shortCents,
-        )}`
-      : 'Catch short-paid jobs';
+  const paySummary = usePaySummary();
 
   const renderLink = (routeName, icon, title, subtitle) => (
     <ListRow

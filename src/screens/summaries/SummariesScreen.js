@@ -1,4 +1,5 @@
 import CalendarOff from 'lucide-react-native/icons/calendar-off';
+import {useDeferredValue} from 'react';
 import Banner from '~components/feedback/Banner';
 import EmptyView from '~components/feedback/EmptyView';
 import JobRow from '~components/jobs/JobRow';
@@ -24,12 +25,14 @@ const SummariesScreen = ({navigation, route}) => {
   const {unit, timestamp} = route.params;
   const totals = usePeriodTotals(unit, timestamp);
   const exportCsv = useCsvExport();
+  // The totals paint before the rows under them.
+  const listedJobs = useDeferredValue(totals.jobs, []);
   const isDay = unit === 'day';
 
   const jobsSection = {
     key: 'jobs',
     title: 'Jobs',
-    data: totals.jobs,
+    data: listedJobs,
     footer: totals.jobs.length === 0 && (
       <EmptyView
         icon={CalendarOff}
