@@ -91,11 +91,11 @@ export const matchStatement = (payRows, periodJobs, jobsByKey) => {
   return match;
 };
 
-/** Suggests "retainage" or a deduction kind from the words of a negative row. */
+/** Returns "retainage" or the deduction kind that a negative row names, or null. */
 export const suggestRowClass = row =>
   Object.keys(CLASS_PATTERNS).find(rowClass =>
     CLASS_PATTERNS[rowClass].test(row.description),
-  ) ?? 'chargeback';
+  ) ?? null;
 
 /** Each of `negativeRows` has a `rowClass`. "ignored" rows do not count. */
 export const calculateDeposit = (payRows, negativeRows) =>

@@ -15,13 +15,20 @@ const useRemoval = () => {
     }
   };
 
+  // A failed Undo is offered again, since the toast holds the only copy.
+  const offerUndo = (undoAction, message, tone) => {
+    const undoRemoval = () =>
+      save(undoAction, errorMessage =>
+        offerUndo(undoAction, errorMessage, 'danger'),
+      );
+    showToast(message, {tone, action: {label: 'Undo', onPress: undoRemoval}});
+  };
+
   const removeWithUndo = usePressGuard(
     async ({message, action, undoAction, onRemoved}) => {
       if (await save(action)) {
         onRemoved?.();
-        showToast(message, {
-          action: {label: 'Undo', onPress: () => save(undoAction)},
-        });
+        offerUndo(undoAction, message);
       }
     },
   );

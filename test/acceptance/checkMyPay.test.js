@@ -137,6 +137,18 @@ test('a negative row can be ignored', async () => {
   expect((await readStoredData()).expenses).toEqual([]);
 });
 
+test('a negative row that names no kind must be classed before saving', async () => {
+  const {storage} = await openWeek();
+
+  await reviewStatement('WO,Amount\n1001,65.00\nAdvance,-50.00');
+  await pressControls('Save statement');
+
+  expect(
+    screen.getByText(/^Say what “Advance,-50.00” is first/),
+  ).toBeOnTheScreen();
+  expect(storage.writeEntries).not.toHaveBeenCalled();
+});
+
 test('the amount column can be changed', async () => {
   await openWeek();
 

@@ -59,6 +59,16 @@ test('Undo brings back a deleted note', async () => {
   expect(screen.getByText('Note one')).toBeOnTheScreen();
 });
 
+test('an Undo whose write fails can be tried again', async () => {
+  const {storage} = await openPastJobNotes();
+  await pressControls('Note one', 'Delete');
+  storage.writeEntries.mockRejectedValueOnce(new Error('Disk full'));
+
+  await pressControls('Undo', 'Undo');
+
+  expect(screen.getByText('Note one')).toBeOnTheScreen();
+});
+
 test('a failed write shows the save error and keeps the text', async () => {
   const {storage} = await openPastJobNotes();
   storage.faults.failWrites = true;

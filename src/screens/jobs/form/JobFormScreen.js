@@ -52,7 +52,7 @@ const JobFormScreen = ({navigation, route}) => {
   const openNewJob = newJob => {
     const addAnotherJob = () => {
       navigation.popTo(ROUTES.mainTabs);
-      navigation.navigate(ROUTES.jobForm, {
+      navigation.push(ROUTES.jobForm, {
         isAlreadyDone: newJob.status === 'completed',
       });
     };

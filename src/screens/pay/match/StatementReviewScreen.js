@@ -59,8 +59,12 @@ const StatementReviewScreen = ({navigation, route}) => {
     route.params.period,
   );
   const review = useStatementReview(table, jobs);
+  const unclassedRow = review.negativeRows.find(row => row.rowClass === null);
   const form = useSaveForm({
     defaultValues: {paidDate: getPaidDate(statement) ?? toDate(Date.now())},
+    findProblem: () =>
+      unclassedRow &&
+      `Say what “${unclassedRow.text}” is first. It is under Taken off your pay.`,
     createAction: ({paidDate}) =>
       applyStatementMatch({
         period,

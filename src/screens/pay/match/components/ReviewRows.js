@@ -91,8 +91,12 @@ export const NegativeRow = ({item: row, review}) => {
   return (
     <ListRow
       title={row.description || row.text}
-      subtitle={`${ROW_CLASS_LABELS[row.rowClass]} · tap to change`}
-      subtitleColor="link"
+      subtitle={
+        row.rowClass
+          ? `${ROW_CLASS_LABELS[row.rowClass]} · tap to change`
+          : 'Tap to say what this is'
+      }
+      subtitleColor={row.rowClass ? 'link' : 'danger'}
       value={<Amount cents={row.cents} />}
       hasChevron
       onPress={chooseRowClass}
