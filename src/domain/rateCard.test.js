@@ -39,6 +39,19 @@ test.each([
   expect(readPrices(line)).toEqual([[name, payCents]]);
 });
 
+test.each(['Tier 2', 'Total rates $35.35', 'Page 1 of 2'])(
+  'skips the line %p between prices',
+  line => {
+    expect(readPrices(`Wall fish $25\n${line}\nBore $10`)).toHaveLength(2);
+  },
+);
+
+test('reads a pay cell that has a unit', () => {
+  expect(readPrices('Name,Pay\nDrop bury,$0.35/ft')).toEqual([
+    ['Drop bury', 35],
+  ]);
+});
+
 test('shows title and total lines as skipped', () => {
   const {items, skippedRows} = parseRateCard(
     'Rate card 2027\nWall fish $25\nTotal 1,250',

@@ -8,6 +8,7 @@ import {
   isAmountCell,
   isTotalRow,
   joinSplitAmount,
+  removeUnit,
   splitTypedLine,
 } from './tableCells';
 
@@ -32,7 +33,7 @@ const KIND_PATTERNS = {
 };
 
 const TITLE_WORDS =
-  /\b(rate (card|sheet)|(price|pay) (list|sheet|schedule)|rates|prices|pricing|effective|updated|revised|page)\b/i;
+  /\b(rate (card|sheet)|(price|pay) (list|sheet|schedule)|rates|prices|pricing|effective|updated|revised|page)\b|^(tier|zone|level|section|region|area|group|week|phase|version)$/i;
 const YEAR = /^20[1-4]\d$/;
 
 export const parseKind = text =>
@@ -67,7 +68,7 @@ const readHeadedRows = ({rows, delimiter}, header) => {
     });
     return {
       name: cells[nameIndex],
-      payText: cells[payIndexes[0]],
+      payText: removeUnit(cells[payIndexes[0]] ?? ''),
       kindText: cells[kindIndex],
       isSkipped: row.rowNumber < header.rowNumber || row.text === header.text,
     };

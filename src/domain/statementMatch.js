@@ -4,13 +4,6 @@ import {groupByKey} from './grouping';
 import {sumBy} from './money';
 import {normalizeWorkOrder} from './workOrder';
 
-const CLASS_PATTERNS = {
-  retainage: /retain|retention|hold ?back|\bheld\b|reserve|escrow/i,
-  chargeback: /charge ?back|back ?charge/i,
-  lostEquipment: /lost|unreturned|equipment/i,
-  companyFee: /\bfees?\b|insurance|rent|lease|admin/i,
-};
-
 const getJobKey = job => normalizeWorkOrder(job.workOrderNumber);
 
 const sumRows = rows => sumBy(rows, row => Math.abs(row.cents));
@@ -91,44 +84,38 @@ export const matchStatement = (payRows, periodJobs, jobsByKey) => {
   return match;
 };
 
-/** Returns "retainage" or the deduction kind that a negative row names, or null. */
-export const suggestRowClass = row =>
-  Object.keys(CLASS_PATTERNS).find(rowClass =>
-    CLASS_PATTERNS[rowClass].test(row.description),
-  ) ?? null;
-
-/** Each of `negativeRows` has a `rowClass`. "ignored" rows do not count. */
-export const calculateDeposit = (payRows, negativeRows) =>
+/** Each of `withheldRows` has a `rowClass`. "ignored" rows do not count. */
+export const calculateDeposit = (payRows, withheldRows) =>
   Math.max(
     0,
     sumRows(payRows) -
-      sumRows(negativeRows.filter(row => row.rowClass !== 'ignored')),
+      sumRows(withheldRows.filter(row => row.rowClass !== 'ignored')),
   );
 
 /** Returns what a reviewed match stores on its statement. */
 export const toMatchRecords = ({
   match,
-  negativeRows,
+  withheldRows,
   jobsByKey,
   payStatementId,
   paidDate,
 }) => ({
   retainageCents: sumRows(
-    negativeRows.filter(row => row.rowClass === 'retainage'),
+    withheldRows.filter(row => row.rowClass === 'retainage'),
   ),
   underpayments: [...match.short, ...match.missing].map(({job, paidCents}) => ({
     jobId: job.id,
     paidCents,
   })),
   uncheckedJobIds: match.noWorkOrder.map(({job}) => job.id),
-  deductions: negativeRows
+  deductions: withheldRows
     .filter(row => row.rowClass !== 'retainage' && row.rowClass !== 'ignored')
     .map(row =>
       createDeduction({
         payStatementId,
         date: paidDate,
         deductionKind: row.rowClass,
-        amountCents: -row.cents,
+        amountCents: Math.abs(row.cents),
         note: row.description || null,
         jobId: jobsByKey.get(normalizeWorkOrder(row.workOrder))?.id ?? null,
       }),

@@ -13,7 +13,14 @@ import {
 } from './tableCells';
 import {looksLikeWorkOrder} from './workOrder';
 
-const readRow = (row, {layout, workOrderIndex, amountIndex, corrections}) => {
+const SUMMARY_LABEL =
+  /^((grand |sub[ -]?)?totals?|net|gross|ytd|year.to.date|balance|amount due|check amount)\b/i;
+const NET_PAY_LABEL = /^\W*(net\b|(direct )?deposit|amount due|check amount)/i;
+
+const readRow = (
+  row,
+  {layout, retainageIndex, workOrderIndex, amountIndex, corrections},
+) => {
   const cells = joinSplitAmount(row.cells, amountIndex, layout);
   const workOrder = cells[workOrderIndex] ?? '';
   const amountText = cells[amountIndex] ?? '';
@@ -33,6 +40,7 @@ const readRow = (row, {layout, workOrderIndex, amountIndex, corrections}) => {
     rowNumber: row.rowNumber,
     text: row.text,
     workOrder,
+    retainedCents: Math.abs(parseSignedAmount(cells[retainageIndex] ?? '')),
     description: cells
       .filter((cell, index) => index !== amountIndex && cell !== '')
       .join(' '),
@@ -43,12 +51,20 @@ const readRow = (row, {layout, workOrderIndex, amountIndex, corrections}) => {
 };
 
 /** A total word after a work order describes that job, so only earlier cells count. */
-const isStatementTotal = ({cells}, workOrderIndex) => {
-  const hasWorkOrder = looksLikeWorkOrder(cells[workOrderIndex] ?? '');
-  return isTotalRow({
-    cells: hasWorkOrder ? cells.slice(0, workOrderIndex) : cells,
-  });
+const isSummaryRow = ({cells}, workOrderIndex) => {
+  const workOrder = cells[workOrderIndex] ?? '';
+  if (looksLikeWorkOrder(workOrder)) {
+    return isTotalRow({cells: cells.slice(0, workOrderIndex)});
+  }
+  const labelCells =
+    workOrder === '' ? cells : cells.slice(0, workOrderIndex + 1);
+  return (
+    isTotalRow({cells}) || labelCells.some(cell => SUMMARY_LABEL.test(cell))
+  );
 };
+
+const isSectionHeading = ({cells, text}) =>
+  cells.filter(Boolean).length === 1 && !/\d/.test(text);
 
 /** Whether the last of `entries` only repeats the sum of the others. */
 const endsWithBareTotal = entries =>
@@ -56,40 +72,81 @@ const endsWithBareTotal = entries =>
   entries.at(-1).description === '' &&
   entries.at(-1).cents === sumBy(entries.slice(0, -1), entry => entry.cents);
 
+/** Gives each row with a blank work order the `workOrderAbove` it. */
+const linkUnnumberedRows = entries => {
+  let workOrderAbove;
+  return entries.map(entry => {
+    if (entry.workOrder === '') {
+      return {...entry, workOrderAbove};
+    }
+    workOrderAbove = looksLikeWorkOrder(entry.workOrder)
+      ? entry.workOrder
+      : undefined;
+    return entry;
+  });
+};
+
+/** Turns a retainage column into one negative row, with every amount before retainage. */
+const separateRetainage = (entries, header, isAmountNet) => {
+  const retainedCents = sumBy(entries, entry => entry.retainedCents);
+  if (retainedCents === 0) {
+    return entries;
+  }
+  const description = 'Retainage column';
+  return [
+    ...entries.map(entry =>
+      isAmountNet
+        ? {...entry, cents: entry.cents + entry.retainedCents}
+        : entry,
+    ),
+    {
+      rowNumber: header.rowNumber,
+      text: description,
+      description,
+      workOrder: '',
+      cents: -retainedCents,
+    },
+  ];
+};
+
 /**
- * Sorts every row of `table` into `payRows`, `negativeRows`, `unreadableRows`
- * or `skippedRows`. `corrections` maps a row number to the cents typed for it.
+ * Sorts every row of `table` into `amountRows`, `unreadableRows` or
+ * `skippedRows`. `corrections` maps a row number to the cents typed for it.
  */
-export const sortStatementRows = (
-  {rows, headerIndex, layout},
-  {workOrderIndex, amountIndex},
-  corrections = {},
-) => {
+export const sortStatementRows = (table, columns, corrections = {}) => {
+  const {rows, headerIndex, retainageIndex} = table;
   const header = rows[headerIndex];
   const entries = rows.map(row =>
-    readRow(row, {layout, workOrderIndex, amountIndex, corrections}),
+    readRow(row, {...table, ...columns, corrections}),
   );
-  const isDataRow = (entry, index) =>
+  const isDataRow = entry =>
     looksLikeWorkOrder(entry.workOrder) ||
-    (entry.cents !== null && hasMoneyFormat(rows[index].text));
+    (entry.cents !== null && hasMoneyFormat(entry.text));
   const bodyStart = header ? headerIndex + 1 : entries.findIndex(isDataRow);
   const isBodyRow = (entry, index) =>
     index >= bodyStart &&
     entry.text !== header?.text &&
-    !isStatementTotal(rows[index], workOrderIndex);
+    !isSectionHeading(rows[index]) &&
+    !isSummaryRow(rows[index], columns.workOrderIndex);
 
   const bodyEntries = entries.filter(isBodyRow);
+  const otherEntries = entries.filter(
+    (entry, index) => !isBodyRow(entry, index),
+  );
   const readEntries = bodyEntries.filter(entry => !entry.problem);
   const bareTotals = endsWithBareTotal(readEntries)
     ? readEntries.splice(-1)
     : [];
   return {
-    payRows: readEntries.filter(entry => entry.cents >= 0),
-    negativeRows: readEntries.filter(entry => entry.cents < 0),
+    amountRows: separateRetainage(
+      linkUnnumberedRows(readEntries),
+      header,
+      columns.amountIndex > retainageIndex,
+    ),
     unreadableRows: bodyEntries.filter(entry => entry.problem),
-    skippedRows: [
-      ...entries.filter((entry, index) => !isBodyRow(entry, index)),
-      ...bareTotals,
-    ],
+    skippedRows: [...otherEntries, ...bareTotals],
+    statedNetCents:
+      otherEntries.findLast(entry => NET_PAY_LABEL.test(entry.text))?.cents ??
+      null,
   };
 };

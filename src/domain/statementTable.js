@@ -17,12 +17,16 @@ const WORK_ORDER_HEADINGS = [
   /^(order|ticket|job|ref|reference) ?(#|id|no|num|number)?$/,
 ];
 
+const RETAINAGE_HEADINGS = [
+  /^(retainage|retention|retained|hold ?back)( amount| amt)?$/,
+];
+
 // What was paid outranks what was billed, or a short payment would be hidden.
 const AMOUNT_HEADINGS = [
   /^((amount|amt|total|net) )?paid( amount| amt)?$/,
   /^(net|net pay|net amount)$/,
   /^((pay|line|total) )?(amount|amt)( usd)?$/,
-  /^((line|job) )?total( pay)?$/,
+  /^(((line|job) )?total( pay)?|ext(ended)?( \w+)?)$/,
   /^((tech|gross) )?(pay|payment|payout|earnings|gross)$/,
   /\b(rate|price)$/,
 ];
@@ -145,6 +149,9 @@ export const readStatementTable = (text, knownKeys) => {
   return {
     rows,
     headerIndex: rows.indexOf(header),
+    retainageIndex: findHeadingIndexes(headings, RETAINAGE_HEADINGS).find(
+      index => !/^\D*%/.test(headings[index]),
+    ),
     layout: {
       delimiter: table.delimiter,
       cellCount: header ? headings.length : getUsualCellCount(rows),

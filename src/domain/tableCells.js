@@ -19,6 +19,7 @@ const LABEL_SEPARATOR = String.raw`(?: ?[:=] ?| [-–—] | ?\.{2,} ?|,? )`;
 const SYMBOL = String.raw`[$¢-¥\u20A0-\u20CF]`;
 const TRAILING_AMOUNT = String.raw`(\(?-?(?:${SYMBOL} ?)?-?[\d.,]*\d(?: ?${SYMBOL})?\)?)`;
 const UNIT_SUFFIX = String.raw`(?: each| ea\.?| per \w+| ?/ ?[a-z]+)?`;
+const TRAILING_UNIT = new RegExp(`(\\d)${UNIT_SUFFIX}$`, 'i');
 const TYPED_LINE = new RegExp(
   `^(.*?\\S)${LABEL_SEPARATOR}${TRAILING_AMOUNT}${UNIT_SUFFIX}$`,
   'i',
@@ -26,7 +27,7 @@ const TYPED_LINE = new RegExp(
 
 const TOTAL_WORD = /^((sub-?)?totals?|sum|net|gross|deposit)$/;
 const TOTAL_QUALIFIER =
-  /^(grand|sub|all|of|for|this|week|weekly|daily|period|page|statement|check|direct|pay|paid|due|amount|earnings|earned|jobs|items|deductions)$/;
+  /^(grand|sub|all|of|for|this|week|weekly|daily|period|page|statement|check|direct|pay|paid|due|amount|earnings|earned|jobs|items|tasks|rates|prices|deductions)$/;
 
 /** Returns the amount in `cell` as signed integer cents, or null. */
 export const parseSignedAmount = cell => {
@@ -55,6 +56,9 @@ export const describeBadAmount = cell => {
     ? `“${cell}” has more than 2 decimals`
     : `“${cell}” is not an amount`;
 };
+
+/** Returns "$0.35" for "$0.35/ft". */
+export const removeUnit = cell => cell.replace(TRAILING_UNIT, '$1');
 
 /** Splits a line such as "Wall fish $25" into {label, amountText}, or returns null. */
 export const splitTypedLine = line => {

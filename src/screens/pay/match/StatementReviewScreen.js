@@ -1,4 +1,3 @@
-import Banner from '~components/feedback/Banner';
 import Hint from '~components/feedback/Hint';
 import DateTimeField from '~components/forms/DateTimeField';
 import FormFooter from '~components/forms/FormFooter';
@@ -7,51 +6,18 @@ import AmountLine from '~components/layout/AmountLine';
 import Card from '~components/layout/Card';
 import ListScreen from '~components/layout/ListScreen';
 import ScreenHeader from '~components/layout/ScreenHeader';
-import {useCurrency} from '~context/CurrencyContext';
 import {createId} from '~domain/id';
-import {sumBy} from '~domain/money';
 import {getPaidDate} from '~domain/payStatement';
 import {toDate} from '~domain/period';
 import {toMatchRecords} from '~domain/statementMatch';
-import {formatCount} from '~domain/text';
 import useSaveForm from '~hooks/useSaveForm';
 import {applyStatementMatch} from '~redux/slices/payStatementsSlice';
 import {formatStatementDates} from '../payLabels';
 import useStatementDetails from '../useStatementDetails';
 import ColumnChoices from './components/ColumnChoices';
+import ResultBanners from './components/ResultBanners';
 import listReviewSections from './listReviewSections';
 import useStatementReview from './useStatementReview';
-
-const ResultBanner = ({review: {match, unreadableRows}}) => {
-  const {formatCents} = useCurrency();
-  const underpaid = [...match.short, ...match.missing];
-  const shortCents = sumBy(
-    underpaid,
-    ({job, paidCents}) => job.totalCents - paidCents,
-  );
-  if (unreadableRows.length > 0) {
-    return (
-      <Banner
-        tone="danger"
-        message={`${formatCount(
-          unreadableRows.length,
-          'row',
-        )} could not be read. Unread pay is left out until you fix it below.`}
-      />
-    );
-  }
-  return underpaid.length > 0 ? (
-    <Banner
-      tone="warning"
-      message={`${formatCents(shortCents)} short on ${formatCount(
-        underpaid.length,
-        'job',
-      )}.`}
-    />
-  ) : (
-    <Banner tone="success" message="No job with a work order was paid short." />
-  );
-};
 
 const StatementReviewScreen = ({navigation, route}) => {
   const {table} = route.params;
@@ -59,7 +25,7 @@ const StatementReviewScreen = ({navigation, route}) => {
     route.params.period,
   );
   const review = useStatementReview(table, jobs);
-  const unclassedRow = review.negativeRows.find(row => row.rowClass === null);
+  const unclassedRow = review.withheldRows.find(row => row.rowClass === null);
   const form = useSaveForm({
     defaultValues: {paidDate: getPaidDate(statement) ?? toDate(Date.now())},
     findProblem: () =>
@@ -96,7 +62,7 @@ const StatementReviewScreen = ({navigation, route}) => {
           submitLabel={isRecorded ? 'Replace statement' : 'Save statement'}
         />
       }>
-      <ResultBanner review={review} />
+      <ResultBanners review={review} />
       <ColumnChoices
         tableColumns={table.columns}
         columns={review.columns}

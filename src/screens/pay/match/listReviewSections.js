@@ -1,10 +1,9 @@
 import {formatCount} from '~domain/text';
 import {
   JobResultRow,
-  NegativeRow,
+  ClassedRow,
   OtherPeriodRow,
   SkippedRow,
-  UnknownRow,
   UnreadableRow,
 } from './components/ReviewRows';
 
@@ -27,18 +26,18 @@ const createRowSection = (title, rows, Row) => ({
 /** Returns the non-empty sections of a review, the most pressing first. */
 const listReviewSections = ({
   match,
-  negativeRows,
+  withheldRows,
   unreadableRows,
   skippedRows,
 }) =>
   [
     createRowSection('Could not be read', unreadableRows, UnreadableRow),
-    createRowSection('Taken off your pay', negativeRows, NegativeRow),
+    createRowSection('Taken off your pay', withheldRows, ClassedRow),
     createJobSection('Missing from the statement', match.missing),
     createJobSection('Paid short', match.short),
     createJobSection('Overpaid', match.overpaid),
     createJobSection('From another period', match.otherPeriod, OtherPeriodRow),
-    createRowSection('Not in the app', match.notInApp, UnknownRow),
+    createRowSection('Not in the app', match.notInApp, ClassedRow),
     createJobSection('Jobs with no work order', match.noWorkOrder),
     createJobSection('Paid right', match.paidRight),
     createRowSection('Skipped', skippedRows, SkippedRow),

@@ -1,10 +1,7 @@
 import {useMemo, useState} from 'react';
 import {useSelector} from 'react-redux';
-import {
-  calculateDeposit,
-  matchStatement,
-  suggestRowClass,
-} from '~domain/statementMatch';
+import {calculateDeposit, matchStatement} from '~domain/statementMatch';
+import {classifyRows} from '~domain/statementRowClass';
 import {sortStatementRows} from '~domain/statementRows';
 import {selectJobsByWorkOrder} from '~redux/selectors/jobSelectors';
 
@@ -19,22 +16,22 @@ const useStatementReview = (table, periodJobs) => {
     () => sortStatementRows(table, columns, corrections),
     [table, columns, corrections],
   );
-  const match = useMemo(
-    () => matchStatement(rows.payRows, periodJobs, jobsByKey),
-    [rows, periodJobs, jobsByKey],
+  const {payRows, withheldRows} = useMemo(
+    () => classifyRows(rows.amountRows, rowClasses, jobsByKey),
+    [rows, rowClasses, jobsByKey],
   );
-  const negativeRows = rows.negativeRows.map(row => ({
-    ...row,
-    rowClass: rowClasses[row.rowNumber] ?? suggestRowClass(row),
-  }));
+  const match = useMemo(
+    () => matchStatement(payRows, periodJobs, jobsByKey),
+    [payRows, periodJobs, jobsByKey],
+  );
 
   return {
     ...rows,
-    negativeRows,
+    withheldRows,
     match,
     jobsByKey,
     columns,
-    depositCents: calculateDeposit(rows.payRows, negativeRows),
+    depositCents: calculateDeposit(payRows, withheldRows),
     hasChoices: Object.keys({...corrections, ...rowClasses}).length > 0,
     setColumns,
     correctRow: (row, cents) =>

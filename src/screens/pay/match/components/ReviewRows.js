@@ -6,18 +6,12 @@ import ListRow from '~components/layout/ListRow';
 import {useCurrency} from '~context/CurrencyContext';
 import {useDialog} from '~context/DialogContext';
 import {formatDate} from '~domain/dateFormat';
-import {DEDUCTION_KIND_LABELS} from '~domain/expense';
 import {STATUS_LABELS} from '~domain/jobStatus';
+import {getRowClassLabels} from '~domain/statementRowClass';
 import {joinDetails} from '~domain/text';
 import PayStatusBadge from '../../components/PayStatusBadge';
 import {formatStatementJob} from '../../payLabels';
 import RowAmountSheet from './RowAmountSheet';
-
-const ROW_CLASS_LABELS = {
-  ...DEDUCTION_KIND_LABELS,
-  retainage: 'Retainage',
-  ignored: 'Ignored',
-};
 
 export const JobResultRow = ({item: {job, paidCents}}) => {
   const {formatCents} = useCurrency();
@@ -58,14 +52,6 @@ export const OtherPeriodRow = ({item: {job, paidCents}}) => (
   />
 );
 
-export const UnknownRow = ({item: row}) => (
-  <ListRow
-    title={row.description || row.text}
-    subtitle={`Row ${row.rowNumber}`}
-    value={<Amount cents={row.cents} />}
-  />
-);
-
 export const SkippedRow = ({item: row}) => (
   <ListRow
     title={row.text}
@@ -74,13 +60,14 @@ export const SkippedRow = ({item: row}) => (
   />
 );
 
-export const NegativeRow = ({item: row, review}) => {
+export const ClassedRow = ({item: row, review}) => {
   const {openMenu} = useDialog();
+  const labels = getRowClassLabels(row);
 
   const chooseRowClass = async () => {
     const rowClass = await openMenu({
       title: 'What is this row?',
-      options: toOptions(ROW_CLASS_LABELS),
+      options: toOptions(labels),
       selectedValue: row.rowClass,
     });
     if (rowClass) {
@@ -93,7 +80,7 @@ export const NegativeRow = ({item: row, review}) => {
       title={row.description || row.text}
       subtitle={
         row.rowClass
-          ? `${ROW_CLASS_LABELS[row.rowClass]} · tap to change`
+          ? `${labels[row.rowClass]} · tap to change`
           : 'Tap to say what this is'
       }
       subtitleColor={row.rowClass ? 'link' : 'danger'}
