@@ -125,6 +125,7 @@ export const buildPayment = (amountCents, date = '2027-01-08') => ({
   id: createId(),
   date,
   amountCents,
+  kind: 'deposit',
   sourceStatementId: null,
 });
 

@@ -41,6 +41,7 @@ const createPaidStatement = (week, withheldCents = 0) =>
     payments: [
       {
         id: createId(),
+        kind: 'deposit',
         date: getPayDate(week),
         amountCents: sumJobTotals(week.jobs) - withheldCents,
         sourceStatementId: null,

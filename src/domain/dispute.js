@@ -1,9 +1,9 @@
 import {formatFullDate, formatRange} from './dateFormat';
 import {formatWorkOrder} from './job';
 import {describeWork} from './jobWork';
-import {formatAmount, sumBy} from './money';
-import {sumBackPay} from './payStatement';
+import {formatAmount} from './money';
 import {toTimestampRange} from './period';
+import {sumShortPay} from './shortPay';
 
 const joinPresent = (parts, separator) => parts.filter(Boolean).join(separator);
 
@@ -14,11 +14,10 @@ export const buildDisputeText = (
 ) => {
   const format = cents => formatAmount(cents, currencySymbol);
   const period = formatRange(toTimestampRange(statement));
-  const jobsShortCents = sumBy(shortPaidJobs, ({shortCents}) => shortCents);
-  const backPayCents = sumBackPay(statement);
+  const settledCents = sumShortPay(shortPaidJobs) - markedCents;
   // Extra pay, such as a bonus, does not settle a job that was paid short.
   const owedCents = Math.max(outstandingCents, markedCents);
-  const otherCents = owedCents - jobsShortCents + backPayCents;
+  const otherCents = owedCents - markedCents;
   const hasJobs = shortPaidJobs.length > 0;
 
   const describeJob = ({job, paidCents, shortCents, note}) =>
@@ -42,9 +41,7 @@ export const buildDisputeText = (
     );
 
   const totals = [
-    hasJobs &&
-      backPayCents > 0 &&
-      `Back pay received: ${format(-backPayCents)}`,
+    settledCents > 0 && `Already settled: ${format(-settledCents)}`,
     hasJobs && otherCents !== 0 && `Other differences: ${format(otherCents)}`,
     `Total still owed: ${format(owedCents)}`,
   ];

@@ -99,16 +99,13 @@ export const listEarlierDebts = (periods, statement) =>
     ])
     .filter(debt => debt.owedCents > 0);
 
-/** Spreads `excessCents` over `debts` in order. Retainage is released only whole. */
+/** Spreads `excessCents` over `debts` in order. */
 export const allocateExcess = (debts, excessCents) => {
   const settlements = [];
   let remainingCents = excessCents;
   for (const debt of debts) {
     const amountCents = Math.min(debt.owedCents, remainingCents);
-    if (
-      amountCents > 0 &&
-      (debt.kind === 'backPay' || amountCents === debt.owedCents)
-    ) {
+    if (amountCents > 0) {
       settlements.push({debt, amountCents});
       remainingCents -= amountCents;
     }

@@ -1,11 +1,17 @@
 import {sumBy} from './money';
 
+// A "retainage" payment releases held pay, and so does not lower what is owed.
+export const PAYMENT_KIND_LABELS = {
+  deposit: 'Deposit',
+  backPay: 'Back pay',
+  retainage: 'Retainage released',
+};
+
 /** `fields` holds at least `id`, and the inclusive `startDate` and `endDate`. */
 export const createPayStatement = fields => ({
   payments: [],
   retainageCents: 0,
   retainageReleasedDate: null,
-  retainageSourceStatementId: null,
   underpayments: [],
   ...fields,
 });
@@ -17,31 +23,41 @@ export const toPeriod = ({id, startDate, endDate}) => ({
   endDate,
 });
 
-export const getPaidDate = statement => statement.payments[0]?.date;
+export const findDeposit = statement =>
+  statement.payments.find(payment => payment.kind === 'deposit');
+
+export const getPaidDate = statement => findDeposit(statement)?.date;
 
 export const sumPayments = payments =>
   sumBy(payments, payment => payment.amountCents);
 
+export const listPaymentsOfKind = (statement, ...kinds) =>
+  statement.payments.filter(payment => kinds.includes(payment.kind));
+
+const calculateUnpaidRetainage = statement =>
+  Math.max(
+    0,
+    statement.retainageCents -
+      sumPayments(listPaymentsOfKind(statement, 'retainage')),
+  );
+
 /**
- * Returns the payments and released retainage of `statement`. One with a
- * `sourceStatementId` arrived inside that statement's deposit.
+ * Returns the payments of `statement`, and the retainage marked as released. One
+ * with a `sourceStatementId` arrived inside that statement's deposit.
  */
-export const listReceipts = ({
-  payments,
-  retainageCents,
-  retainageReleasedDate,
-  retainageSourceStatementId,
-}) =>
-  retainageReleasedDate === null
+export const listReceipts = statement => {
+  const {payments, retainageReleasedDate: date} = statement;
+  return date === null
     ? payments
     : [
         ...payments,
         {
-          date: retainageReleasedDate,
-          amountCents: retainageCents,
-          sourceStatementId: retainageSourceStatementId,
+          date,
+          amountCents: calculateUnpaidRetainage(statement),
+          sourceStatementId: null,
         },
       ];
+};
 
 const getPayStatus = ({
   statement,
@@ -68,7 +84,11 @@ export const calculateBalance = ({
   today,
 }) => {
   const {retainageCents, retainageReleasedDate} = statement;
-  const paidCents = sumPayments(statement.payments) - movedCents;
+  const unpaidRetainageCents = calculateUnpaidRetainage(statement);
+  const paidCents =
+    sumPayments(statement.payments) -
+    (retainageCents - unpaidRetainageCents) -
+    movedCents;
   const outstandingCents =
     earnedCents - deductionsCents - retainageCents - paidCents;
   return {
@@ -77,40 +97,7 @@ export const calculateBalance = ({
     paidCents,
     movedCents,
     outstandingCents,
-    heldCents: retainageReleasedDate === null ? retainageCents : 0,
+    heldCents: retainageReleasedDate === null ? unpaidRetainageCents : 0,
     status: getPayStatus({statement, deductionsCents, outstandingCents, today}),
   };
-};
-
-/** Returns {job, paidCents, note, shortCents} for each of `jobs` marked as paid short. */
-export const listShortPaidJobs = (statement, jobs) =>
-  jobs.flatMap(job => {
-    const underpayment = statement.underpayments.find(
-      ({jobId}) => jobId === job.id,
-    );
-    const shortCents = underpayment
-      ? job.totalCents - underpayment.paidCents
-      : 0;
-    return shortCents > 0 ? [{...underpayment, job, shortCents}] : [];
-  });
-
-/** Every payment after the deposit is back pay. */
-export const sumBackPay = statement => sumPayments(statement.payments.slice(1));
-
-/** Returns what the marked jobs are still short after back pay and write-offs. */
-export const calculateMarkedShortfall = ({
-  statement,
-  shortPaidJobs,
-  deductions,
-}) => {
-  const writtenOffCents = sumBy(
-    deductions.filter(({deductionKind}) => deductionKind === 'writtenOff'),
-    ({amountCents}) => amountCents,
-  );
-  return Math.max(
-    0,
-    sumBy(shortPaidJobs, ({shortCents}) => shortCents) -
-      sumBackPay(statement) -
-      writtenOffCents,
-  );
 };

@@ -10,6 +10,7 @@ import {
 import {calculateJobTotal} from './jobPay';
 import {STATUS_LABELS, STATUS_TIME_FIELDS} from './jobStatus';
 import {LIMITS} from './limits';
+import {PAYMENT_KIND_LABELS} from './payStatement';
 import {toDate, toTimestamp} from './period';
 import {APPEARANCE_LABELS} from './settings';
 import {isShiftInOrder} from './shift';
@@ -192,13 +193,13 @@ export const RECORD_SCHEMAS = {
       startDate: date,
       endDate: date,
       payments: createListSchema({
+        kind: createKeySchema(PAYMENT_KIND_LABELS),
         date,
         amountCents: cents,
         sourceStatementId: v.nullable(id),
       }),
       retainageCents: cents,
       retainageReleasedDate: v.nullable(date),
-      retainageSourceStatementId: v.nullable(id),
       underpayments: v.array(
         v.object({jobId: id, paidCents: cents, note: v.nullable(noteText)}),
       ),

@@ -206,7 +206,7 @@ test('released retainage is no longer held', async () => {
     ],
   });
 
-  await pressControls('Still held');
+  await pressControls('$10.00 still held');
   await pickDateTime('Released on', '2027-01-08 00:00');
   await pressControls('Save', 'Back');
 

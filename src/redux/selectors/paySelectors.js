@@ -5,12 +5,11 @@ import {sumJobTotals} from '~domain/jobPay';
 import {listPayPeriods, sumPayPeriods} from '~domain/payPeriods';
 import {
   calculateBalance,
-  calculateMarkedShortfall,
   listReceipts,
-  listShortPaidJobs,
   sumPayments,
 } from '~domain/payStatement';
 import {toDate, toTimestampRange} from '~domain/period';
+import {findShortPay} from '~domain/shortPay';
 import {
   createPageMapper,
   findRecord,
@@ -154,18 +153,12 @@ export const selectStatementDetails = createSelector(
   ],
   (getBalance, statement, newestJobs, deductions) => {
     const jobs = [...newestJobs].reverse();
-    const shortPaidJobs = listShortPaidJobs(statement, jobs);
-    return {
+    const details = {
       ...getBalance(statement, sumJobTotals(jobs)),
       statement,
       jobs,
       deductions,
-      shortPaidJobs,
-      markedCents: calculateMarkedShortfall({
-        statement,
-        shortPaidJobs,
-        deductions,
-      }),
     };
+    return {...details, ...findShortPay(details)};
   },
 );

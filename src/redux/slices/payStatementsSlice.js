@@ -1,7 +1,12 @@
 // Every action carries `period`: {id, startDate, endDate}. The first change to
 // a period that has no statement creates one.
 import {createSlice, current} from '@reduxjs/toolkit';
-import {createPayStatement, listReceipts} from '~domain/payStatement';
+import {
+  createPayStatement,
+  findDeposit,
+  listPaymentsOfKind,
+  sumPayments,
+} from '~domain/payStatement';
 import {doDateRangesOverlap} from '~domain/period';
 import ValidationError from '~domain/ValidationError';
 import {
@@ -11,11 +16,6 @@ import {
   listRecords,
   updateRecord,
 } from '~redux/persistence/pages';
-
-const HELD_RETAINAGE = {
-  retainageReleasedDate: null,
-  retainageSourceStatementId: null,
-};
 
 const assertValidDates = (statement, statements) => {
   if (statement.endDate < statement.startDate) {
@@ -28,6 +28,26 @@ const assertValidDates = (statement, statements) => {
     )
   ) {
     throw new ValidationError('periodOverlap');
+  }
+};
+
+const sumOwnPayments = statement =>
+  sumPayments(
+    statement.payments.filter(payment => payment.sourceStatementId === null),
+  );
+
+/** Takes back the money that statement `sourceId` moved to earlier statements. */
+const revertMoves = (draft, sourceId) => {
+  for (const {id, payments} of listRecords(current(draft))) {
+    const otherPayments = payments.filter(
+      payment => payment.sourceStatementId !== sourceId,
+    );
+    if (otherPayments.length < payments.length) {
+      updateRecord(draft, id, statement => ({
+        ...statement,
+        payments: otherPayments,
+      }));
+    }
   }
 };
 
@@ -45,14 +65,24 @@ const createStatementEditor =
     } else {
       insertRecord(draft, nextStatement);
     }
+    if (sumOwnPayments(nextStatement) < sumOwnPayments(statement)) {
+      revertMoves(draft, statement.id);
+    }
   };
 
-const upsertPayment = (payments, payment) =>
-  payments.some(({id}) => id === payment.id)
-    ? payments.map(existing =>
-        existing.id === payment.id ? {...existing, ...payment} : existing,
-      )
-    : [...payments, {sourceStatementId: null, ...payment}];
+/** A new payment is the deposit if the statement has none, and back pay otherwise. */
+const upsertPayment = (statement, fields) => {
+  const {payments} = statement;
+  if (payments.some(({id}) => id === fields.id)) {
+    return payments.map(payment =>
+      payment.id === fields.id ? {...payment, ...fields} : payment,
+    );
+  }
+  const payment = {...fields, sourceStatementId: null};
+  return findDeposit(statement)
+    ? [...payments, {...payment, kind: 'backPay'}]
+    : [{...payment, kind: 'deposit'}, ...payments];
+};
 
 /** Replaces the deposit and the marked jobs. Back pay and the user's notes stay. */
 const getMatchChanges = (
@@ -61,13 +91,13 @@ const getMatchChanges = (
 ) => {
   const findNote = jobId =>
     statement.underpayments.find(item => item.jobId === jobId)?.note ?? null;
-  const backPayments = statement.payments.filter(
-    (payment, index) => index > 0 || payment.sourceStatementId !== null,
-  );
+  const payments = listPaymentsOfKind(statement, 'backPay', 'retainage');
   return {
-    payments: [{...deposit, sourceStatementId: null}, ...backPayments],
+    payments: upsertPayment({...statement, payments}, deposit),
     retainageCents,
-    ...(retainageCents !== statement.retainageCents && HELD_RETAINAGE),
+    ...(retainageCents !== statement.retainageCents && {
+      retainageReleasedDate: null,
+    }),
     underpayments: [
       ...underpayments.map(item => ({...item, note: findNote(item.jobId)})),
       ...statement.underpayments.filter(({jobId}) =>
@@ -76,35 +106,6 @@ const getMatchChanges = (
     ],
   };
 };
-
-const settleStatement = (
-  statement,
-  {kind, paymentId, amountCents},
-  {date, sourceStatementId},
-) =>
-  kind === 'retainage'
-    ? {
-        ...statement,
-        retainageReleasedDate: date,
-        retainageSourceStatementId: sourceStatementId,
-      }
-    : {
-        ...statement,
-        payments: upsertPayment(statement.payments, {
-          id: paymentId,
-          date,
-          amountCents,
-          sourceStatementId,
-        }),
-      };
-
-const revertSettlements = (statement, sourceId) => ({
-  ...statement,
-  payments: statement.payments.filter(
-    payment => payment.sourceStatementId !== sourceId,
-  ),
-  ...(statement.retainageSourceStatementId === sourceId && HELD_RETAINAGE),
-});
 
 const payStatementsSlice = createSlice({
   name: 'payStatements',
@@ -115,17 +116,15 @@ const payStatementsSlice = createSlice({
     ),
 
     setRetainage: createStatementEditor(
-      (_statement, {retainageCents, retainageReleasedDate}) => {
-        const isHeld = retainageCents === 0 || retainageReleasedDate === null;
-        return {
-          retainageCents,
-          ...(isHeld ? HELD_RETAINAGE : {retainageReleasedDate}),
-        };
-      },
+      (_statement, {retainageCents, retainageReleasedDate}) => ({
+        retainageCents,
+        retainageReleasedDate:
+          retainageCents > 0 ? retainageReleasedDate : null,
+      }),
     ),
 
     savePayment: createStatementEditor((statement, {payment}) => ({
-      payments: upsertPayment(statement.payments, payment),
+      payments: upsertPayment(statement, payment),
     })),
 
     removePayment: createStatementEditor((statement, {paymentId}) => ({
@@ -154,29 +153,24 @@ const payStatementsSlice = createSlice({
       if (!findRecord(current(draft), period.id)) {
         throw new ValidationError('recordNotFound');
       }
-      for (const settlement of settlements) {
-        updateRecord(draft, settlement.statementId, statement =>
-          settleStatement(statement, settlement, {
-            date,
-            sourceStatementId: period.id,
-          }),
-        );
+      for (const {statementId, paymentId, kind, amountCents} of settlements) {
+        const payment = {
+          id: paymentId,
+          kind,
+          date,
+          amountCents,
+          sourceStatementId: period.id,
+        };
+        updateRecord(draft, statementId, statement => ({
+          ...statement,
+          payments: [...statement.payments, payment],
+        }));
       }
     },
 
     removeStatement: (draft, {payload: {period}}) => {
       deleteRecord(draft, period.id);
-      for (const statement of listRecords(current(draft))) {
-        if (
-          listReceipts(statement).some(
-            receipt => receipt.sourceStatementId === period.id,
-          )
-        ) {
-          updateRecord(draft, statement.id, () =>
-            revertSettlements(statement, period.id),
-          );
-        }
-      }
+      revertMoves(draft, period.id);
     },
   },
 });

@@ -12,6 +12,7 @@ import {openTestStore} from '../../../test/storageHelpers';
 import {
   applyStatementMatch,
   moveExcess,
+  removePayment,
   removeStatement,
   savePayment,
   setStatementDates,
@@ -43,6 +44,27 @@ test('refuses dates that overlap another statement', async () => {
   await expect(saveAction(action)).rejects.toMatchObject({
     code: 'periodOverlap',
   });
+});
+
+test('a deposit that is entered again does not swap with the back pay', async () => {
+  const statement = buildStatement('2026-12-21', 0, {
+    payments: [{...buildPayment(2800), kind: 'backPay'}],
+  });
+  const {saveAction, readStoredData} = await openTestStore({
+    payStatements: [statement],
+  });
+
+  await saveAction(
+    savePayment({
+      period: toPeriod(statement),
+      payment: {id: 'new', date: '2027-01-01', amountCents: 7100},
+    }),
+  );
+
+  expect((await readStoredData()).payStatements[0].payments).toMatchObject([
+    {kind: 'deposit', amountCents: 7100},
+    {kind: 'backPay', amountCents: 2800},
+  ]);
 });
 
 describe('deductions', () => {
@@ -86,7 +108,7 @@ describe('back pay and retainage moved out of a later deposit', () => {
   const earlier = buildStatement('2026-12-14', 7000, {retainageCents: 1000});
   const later = buildStatement('2026-12-21', 13000);
 
-  const openSettledStore = async () => {
+  const openSettledStore = async (releasedCents = 1000) => {
     const {store, saveAction} = await openTestStore({
       jobs: [
         buildCompletedJob('2026-12-15 10:00', 10000),
@@ -101,7 +123,12 @@ describe('back pay and retainage moved out of a later deposit', () => {
         paymentId: 'back-pay',
         amountCents: 2000,
       },
-      {statementId: earlier.id, kind: 'retainage'},
+      {
+        statementId: earlier.id,
+        kind: 'retainage',
+        paymentId: 'release',
+        amountCents: releasedCents,
+      },
     ];
     await saveAction(
       moveExcess({period: toPeriod(later), date: '2027-01-08', settlements}),
@@ -136,10 +163,26 @@ describe('back pay and retainage moved out of a later deposit', () => {
     expect(getPeriods()).toMatchObject([{status: 'paid'}, {status: 'paid'}]);
   });
 
-  test('are owed again when the later statement is deleted', async () => {
+  test('can release part of the retainage', async () => {
+    const {getPeriods} = await openSettledStore(400);
+
+    expect(getPeriods()[1]).toMatchObject({status: 'paid', heldCents: 600});
+  });
+
+  test.each([
+    ['is deleted', removeStatement({period: toPeriod(later)})],
+    [
+      'loses its deposit',
+      removePayment({period: toPeriod(later), paymentId: later.payments[0].id}),
+    ],
+    [
+      'is rematched to less',
+      createRematch(later, {deposit: buildPayment(10000)}),
+    ],
+  ])('are owed again when the later statement %s', async (_name, action) => {
     const {saveAction, getPeriods} = await openSettledStore();
 
-    await saveAction(removeStatement({period: toPeriod(later)}));
+    await saveAction(action);
 
     expect(getPeriods()[1]).toMatchObject({
       outstandingCents: 2000,

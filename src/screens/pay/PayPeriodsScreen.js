@@ -1,59 +1,22 @@
 import BadgeCheck from 'lucide-react-native/icons/badge-check';
 import {useSelector} from 'react-redux';
-import Amount from '~components/base/Amount';
 import EmptyView from '~components/feedback/EmptyView';
 import HeaderTotals from '~components/layout/HeaderTotals';
-import ListRow from '~components/layout/ListRow';
 import ListScreen from '~components/layout/ListScreen';
 import ScreenHeader from '~components/layout/ScreenHeader';
-import {ROUTES} from '~constants/routes';
 import {useCurrency} from '~context/CurrencyContext';
-import {createId} from '~domain/id';
-import {toPeriod} from '~domain/payStatement';
-import {formatCount, joinDetails} from '~domain/text';
+import {formatCount} from '~domain/text';
 import {useToday} from '~hooks/useClock';
 import {selectPayPeriods, selectPayTotals} from '~redux/selectors/paySelectors';
-import PayStatusBadge from './components/PayStatusBadge';
-import {formatStatementDates} from './payLabels';
+import PayPeriodRow from './components/PayPeriodRow';
 
-const PayPeriodsScreen = ({navigation}) => {
+const PayPeriodsScreen = () => {
   const today = useToday();
   const periods = useSelector(state => selectPayPeriods(state, today));
   const {shortCount, shortCents, awaitingCents, heldCents} = useSelector(
     state => selectPayTotals(state, today),
   );
   const {formatCents} = useCurrency();
-
-  const renderPeriod = ({
-    statement,
-    jobCount,
-    earnedCents,
-    paidCents,
-    outstandingCents,
-    status,
-  }) => (
-    <ListRow
-      title={formatStatementDates(statement)}
-      subtitle={joinDetails(
-        formatCount(jobCount, 'job'),
-        statement.payments.length > 0 &&
-          paidCents !== earnedCents &&
-          `paid ${formatCents(paidCents)}`,
-      )}
-      value={
-        <>
-          <Amount cents={earnedCents} />
-          <PayStatusBadge status={status} outstandingCents={outstandingCents} />
-        </>
-      }
-      onPress={() =>
-        navigation.navigate(ROUTES.payStatement, {
-          ...toPeriod(statement),
-          id: statement.id ?? createId(),
-        })
-      }
-    />
-  );
 
   return (
     <ListScreen
@@ -79,7 +42,7 @@ const PayPeriodsScreen = ({navigation}) => {
         </ScreenHeader>
       }
       sections={[{key: 'periods', data: periods}]}
-      renderRow={renderPeriod}>
+      renderRow={period => <PayPeriodRow period={period} today={today} />}>
       {periods.length === 0 && (
         <EmptyView
           icon={BadgeCheck}

@@ -15,7 +15,6 @@ const BalanceCard = ({details}) => {
     deductions,
     earnedCents,
     deductionsCents,
-    heldCents,
     paidCents,
     movedCents,
     outstandingCents,
@@ -35,10 +34,7 @@ const BalanceCard = ({details}) => {
         />
       )}
       {statement.retainageCents > 0 && (
-        <AmountLine
-          label={heldCents > 0 ? 'Retainage held' : 'Retainage, paid later'}
-          cents={-statement.retainageCents}
-        />
+        <AmountLine label="Retainage" cents={-statement.retainageCents} />
       )}
       <AmountLine label="You were paid" cents={paidCents + movedCents} />
       {movedCents > 0 && (

@@ -2,7 +2,8 @@ import {useSelector} from 'react-redux';
 import Banner from '~components/feedback/Banner';
 import {useCurrency} from '~context/CurrencyContext';
 import {useDialog} from '~context/DialogContext';
-import {allocateExcess, listEarlierDebts} from '~domain/payPeriods';
+import {listEarlierDebts} from '~domain/payPeriods';
+import {getPaidDate} from '~domain/payStatement';
 import {useToday} from '~hooks/useClock';
 import {selectPayPeriods} from '~redux/selectors/paySelectors';
 import ExcessSheet from './ExcessSheet';
@@ -17,10 +18,8 @@ const ExcessBanner = ({
   const {formatCents} = useCurrency();
   // Back pay in a deposit can hide this period's own short-paid jobs.
   const excessCents = Math.min(markedCents - outstandingCents, paidCents);
-  const debts = listEarlierDebts(periods, statement).filter(
-    debt => allocateExcess([debt], excessCents).length > 0,
-  );
-  if (debts.length === 0) {
+  const debts = listEarlierDebts(periods, statement);
+  if (excessCents <= 0 || !getPaidDate(statement) || debts.length === 0) {
     return null;
   }
   return (

@@ -7,6 +7,7 @@ import ListCard from '~components/layout/ListCard';
 import ListRow from '~components/layout/ListRow';
 import {useCurrency} from '~context/CurrencyContext';
 import {createId} from '~domain/id';
+import {sumBy} from '~domain/money';
 import {allocateExcess} from '~domain/payPeriods';
 import {getPaidDate, sumPayments, toPeriod} from '~domain/payStatement';
 import useSaveForm from '~hooks/useSaveForm';
@@ -18,6 +19,18 @@ const DEBT_LABELS = {backPay: 'short', retainage: 'retainage'};
 const validateSelection = indexes =>
   indexes.length === 0 ? 'Choose what this pay settles.' : undefined;
 
+/** Suggests nothing when the excess could settle the debts in more than one way. */
+const suggestDebtIndexes = (debts, excessCents) => {
+  if (
+    debts.length === 1 ||
+    sumBy(debts, debt => debt.owedCents) <= excessCents
+  ) {
+    return [...debts.keys()];
+  }
+  const exactIndex = debts.findIndex(debt => debt.owedCents === excessCents);
+  return exactIndex === -1 ? [] : [exactIndex];
+};
+
 const ExcessSheet = ({statement, debts, excessCents, onClose}) => {
   const {formatCents} = useCurrency();
   const allocateTo = indexes =>
@@ -25,10 +38,9 @@ const ExcessSheet = ({statement, debts, excessCents, onClose}) => {
       indexes.map(index => debts[index]),
       excessCents,
     );
-  const exactIndex = debts.findIndex(debt => debt.owedCents === excessCents);
 
   const form = useSaveForm({
-    defaultValues: {debtIndexes: [Math.max(0, exactIndex)]},
+    defaultValues: {debtIndexes: suggestDebtIndexes(debts, excessCents)},
     createAction: ({debtIndexes}) =>
       moveExcess({
         period: toPeriod(statement),
@@ -57,7 +69,7 @@ const ExcessSheet = ({statement, debts, excessCents, onClose}) => {
     );
     // A newly checked debt goes first when nothing is left for it.
     const checkedIndexes =
-      sumPayments(settlements) + debt.owedCents > excessCents
+      sumPayments(settlements) === excessCents
         ? [index, ...otherIndexes]
         : [...otherIndexes, index];
     return (

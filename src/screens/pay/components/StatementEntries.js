@@ -7,9 +7,11 @@ import Chip from '~components/controls/Chip';
 import ListCard from '~components/layout/ListCard';
 import ListRow from '~components/layout/ListRow';
 import WrapRow from '~components/layout/WrapRow';
+import {useCurrency} from '~context/CurrencyContext';
 import {useDialog} from '~context/DialogContext';
 import {formatDate} from '~domain/dateFormat';
 import {DEDUCTION_KIND_LABELS} from '~domain/expense';
+import {PAYMENT_KIND_LABELS} from '~domain/payStatement';
 import {toTimestamp} from '~domain/period';
 import {joinDetails} from '~domain/text';
 import DeductionSheet from './DeductionSheet';
@@ -26,8 +28,11 @@ const EntryRow = ({cents, ...rowProps}) => (
 );
 
 /** The payments, deductions and retainage of a statement. */
-const StatementEntries = ({details: {period, statement, deductions}}) => {
+const StatementEntries = ({
+  details: {period, statement, deductions, heldCents},
+}) => {
   const {openSheet} = useDialog();
+  const {formatCents} = useCurrency();
   const {payments, retainageCents, retainageReleasedDate} = statement;
   const hasEntries =
     payments.length > 0 || deductions.length > 0 || retainageCents > 0;
@@ -37,11 +42,11 @@ const StatementEntries = ({details: {period, statement, deductions}}) => {
     <>
       {hasEntries && (
         <ListCard>
-          {payments.map((payment, index) => (
+          {payments.map(payment => (
             <EntryRow
               key={payment.id}
               icon={Banknote}
-              title={index === 0 ? 'Deposit' : 'Back pay'}
+              title={PAYMENT_KIND_LABELS[payment.kind]}
               subtitle={joinDetails(
                 formatDate(toTimestamp(payment.date)),
                 payment.sourceStatementId && 'in a later deposit',
@@ -65,9 +70,13 @@ const StatementEntries = ({details: {period, statement, deductions}}) => {
               icon={Lock}
               title="Retainage"
               subtitle={
-                retainageReleasedDate
-                  ? `Released ${formatDate(toTimestamp(retainageReleasedDate))}`
-                  : 'Still held'
+                heldCents > 0
+                  ? `${formatCents(heldCents)} still held`
+                  : joinDetails(
+                      'Released',
+                      retainageReleasedDate &&
+                        formatDate(toTimestamp(retainageReleasedDate)),
+                    )
               }
               cents={retainageCents}
               onPress={editRetainage}

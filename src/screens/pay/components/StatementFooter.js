@@ -7,6 +7,7 @@ import {useDialog} from '~context/DialogContext';
 import {useToast} from '~context/ToastContext';
 import {buildDisputeText} from '~domain/dispute';
 import {createId} from '~domain/id';
+import {findDeposit} from '~domain/payStatement';
 import {toDate} from '~domain/period';
 import useLinks from '~hooks/useLinks';
 import usePressGuard from '~hooks/usePressGuard';
@@ -28,7 +29,7 @@ const StatementFooter = ({details}) => {
   const save = useSave();
   // The buttons replace each other, so they share one double-tap guard.
   const runGuarded = usePressGuard(handler => handler());
-  const hasDeposit = statement.payments.length > 0;
+  const hasDeposit = findDeposit(statement) !== undefined;
 
   const addPayment = () => {
     const suggestedCents = hasDeposit
