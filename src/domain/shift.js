@@ -2,16 +2,12 @@ import {HOUR_MS, isEarlierMinute} from './period';
 import ValidationError from './ValidationError';
 
 const LONG_SHIFT_MS = 16 * HOUR_MS;
-const OVERDUE_SHIFT_MS = 24 * HOUR_MS;
 
 export const isOpenShift = shift => shift.endedAt === null;
 
 /** Whether `openShift` has run so long that `now` is unlikely to be its end. */
 export const isLongShift = (openShift, now) =>
   now - openShift.startedAt > LONG_SHIFT_MS;
-
-export const isOverdueShift = (openShift, now) =>
-  now - openShift.startedAt > OVERDUE_SHIFT_MS;
 
 export const isShiftInOrder = shift =>
   isOpenShift(shift) || !isEarlierMinute(shift.endedAt, shift.startedAt);

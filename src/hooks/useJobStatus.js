@@ -82,9 +82,7 @@ const useJobStatus = () => {
     const isConfirmed = await confirmAction({
       icon: Ban,
       title: 'Cancel this job?',
-      message: `${getJobTitle(
-        job,
-      )} stays in History and earns nothing. If you get trip pay, change its job type and complete it instead.`,
+      message: `${getJobTitle(job)} stays in History and earns nothing.`,
       cancelLabel: 'Keep job',
       confirmLabel: 'Cancel job',
       isDestructive: true,

@@ -10,6 +10,9 @@ import {toDate} from '~domain/period';
 import {selectActiveJob} from '~redux/selectors/jobSelectors';
 import {selectOpenShift} from '~redux/selectors/shiftSelectors';
 
+const hasEarlierArrival = job =>
+  job.status === 'onJob' && toDate(job.onJobAt) < toDate(Date.now());
+
 /**
  * Returns `prepareMove(job, status)`. It asks the questions that the move
  * raises, and resolves to the `moveJob` argument or, if declined, to null.
@@ -18,15 +21,33 @@ const useJobStatusPrompts = () => {
   const store = useStore();
   const {chooseAction, confirmAction} = useDialog();
 
-  const confirmPause = activeJob =>
-    confirmAction({
+  /** Resolves to "pause", "complete" or, if declined, undefined. */
+  const chooseActiveJobOutcome = activeJob => {
+    const title = getJobTitle(activeJob);
+    if (hasEarlierArrival(activeJob)) {
+      const day = formatWeekdayDate(activeJob.onJobAt);
+      return chooseAction({
+        icon: CalendarClock,
+        title: 'Did you finish the last job?',
+        message: `${title} is still On Job from ${day}. Completing it counts its pay for that day.`,
+        choices: [
+          {label: 'Cancel', variant: 'secondary'},
+          {label: 'Pause it', value: 'pause', variant: 'secondary'},
+          {label: 'Complete it', value: 'complete'},
+        ],
+      });
+    }
+    const statusLabel = STATUS_LABELS[activeJob.status];
+    return chooseAction({
       icon: CirclePause,
       title: 'Pause the current job?',
-      message: `${getJobTitle(activeJob)} is ${
-        STATUS_LABELS[activeJob.status]
-      }. It goes back to Scheduled and keeps its work and equipment.`,
-      confirmLabel: 'Pause it',
+      message: `${title} is ${statusLabel}. It goes back to Scheduled and keeps its work and equipment.`,
+      choices: [
+        {label: 'Cancel', variant: 'secondary'},
+        {label: 'Pause it', value: 'pause'},
+      ],
     });
+  };
 
   const confirmShiftStart = () =>
     confirmAction({
@@ -55,15 +76,17 @@ const useJobStatusPrompts = () => {
     const activeJob = selectActiveJob(store.getState());
     const move = {jobId: job.id, status};
     if (isActiveStatus(status) && activeJob && activeJob.id !== job.id) {
-      if (!(await confirmPause(activeJob))) {
+      const outcome = await chooseActiveJobOutcome(activeJob);
+      if (!outcome) {
         return null;
       }
-      move.pausedJobId = activeJob.id;
+      move.activeJobId = activeJob.id;
+      move.shouldCompleteActiveJob = outcome === 'complete';
     }
     if (status === 'onRoute' && !selectOpenShift(store.getState())) {
       move.shouldStartShift = await confirmShiftStart();
     }
-    if (status === 'completed' && toDate(job.onJobAt) < toDate(Date.now())) {
+    if (status === 'completed' && hasEarlierArrival(job)) {
       const timestamp = await chooseCompletionTime(job);
       return timestamp === undefined ? null : {...move, timestamp};
     }

@@ -1,6 +1,7 @@
 import {fireEvent, screen} from '@testing-library/react-native';
 import {
   advanceTime,
+  fillFields,
   getControl,
   getTodayEarnings,
   getWeekEarnings,
@@ -124,4 +125,61 @@ test('a corrected completion time moves the pay to that day', async () => {
   await pressControls('Save', 'Back', 'Home');
 
   expect(getWeekEarnings()).toHaveTextContent(/\$0\.00/);
+});
+
+test("starting today's first job can complete yesterday's forgotten one for yesterday", async () => {
+  const onJobAt = toLocalTime('2027-01-07 16:00');
+  const {readStoredData} = await launchApp({
+    shifts: [buildShift()],
+    jobs: [buildJob({status: 'onJob', onRouteAt: null, onJobAt}), buildJob()],
+  });
+
+  await pressControls('Go', 'Complete it');
+
+  expect((await readStoredData()).jobs).toMatchObject([
+    {completedAt: onJobAt},
+    {status: 'onRoute'},
+  ]);
+});
+
+describe('when no one is home', () => {
+  const reportNoOneHome = async () => {
+    const app = await launchApp({
+      jobs: [
+        buildJob({
+          status: 'onRoute',
+          outletCount: 2,
+          customerPhone: '3125550142',
+        }),
+      ],
+    });
+    await pressControls('Dana Whitfield', 'Job menu', 'No one home');
+    return app;
+  };
+
+  test('trip pay replaces the work, and no survey is sent', async () => {
+    const {readStoredData, phone} = await reportNoOneHome();
+
+    await pressControls('Add your trip pay');
+    await fillFields({Pay: '12'});
+    await pressControls('Save');
+
+    expect((await readStoredData()).jobs).toMatchObject([
+      {status: 'completed', totalCents: 1200},
+    ]);
+    expect(phone.composedTexts).toEqual([]);
+  });
+
+  test('without trip pay the job is cancelled with a note', async () => {
+    const {readStoredData} = await reportNoOneHome();
+
+    await pressControls('Cancel with no pay');
+
+    expect((await readStoredData()).jobs).toMatchObject([
+      {
+        status: 'cancelled',
+        notes: [{text: 'No one home for the Installation job.'}],
+      },
+    ]);
+  });
 });

@@ -64,6 +64,7 @@ const SAMPLE_SCENES = {
   'job-completed': [ACTIVE_JOB, 'Pay', /^Complete job/],
   'job-cancelled': [ACTIVE_JOB, 'Job menu', 'Cancel job', 'Cancel job'],
   'job-menu': [ACTIVE_JOB, 'Job menu'],
+  'no-one-home-menu': [ACTIVE_JOB, 'Job menu', 'No one home'],
   'job-times-sheet': [ACTIVE_JOB, 'Job menu', 'Correct the times'],
   'delete-dialog': [ACTIVE_JOB, 'Job menu', 'Delete job'],
   'phone-number-sheet': [

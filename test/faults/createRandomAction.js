@@ -4,7 +4,7 @@ import {createEquipmentKind, createPriceItem} from '~domain/catalog';
 import {createId} from '~domain/id';
 import {createNote} from '~domain/job';
 import {createDeviceEntry} from '~domain/jobEquipment';
-import {createJobTypeSnapshot} from '~domain/jobPay';
+import {createJobTypeSnapshot, createPriceLine} from '~domain/jobPay';
 import {
   isActiveStatus,
   NEXT_STATUS,
@@ -90,12 +90,13 @@ const JOB_ACTIONS = [
   },
   ({jobId, random}) =>
     jobs.moveJob({jobId, status: random.pickItem(Object.keys(STATUS_LABELS))}),
-  ({job, dataSet}) =>
+  ({job, dataSet, random}) =>
     jobs.moveJob({
       jobId: job.id,
       status: NEXT_STATUS[job.status] ?? 'onJob',
-      pausedJobId: dataSet.jobs.find(({status}) => isActiveStatus(status))?.id,
+      activeJobId: dataSet.jobs.find(({status}) => isActiveStatus(status))?.id,
       shouldStartShift: true,
+      shouldCompleteActiveJob: random.hasChance(30),
     }),
   ({jobId, timestamp, random}) =>
     jobs.correctJobTimes({
@@ -103,6 +104,12 @@ const JOB_ACTIONS = [
       changes: {
         [random.pickItem(Object.values(STATUS_TIME_FIELDS))]: timestamp,
       },
+    }),
+  ({jobId, random}) =>
+    jobs.markVisitMissed({
+      jobId,
+      note: createNote('No one home'),
+      tripLine: random.pickItem([null, createPriceLine(EXTRA_OUTLET, 1)]),
     }),
   ({jobId}) => jobs.markSurveySent({jobId}),
   ({jobId}) => jobs.addDevice({jobId, ...createDeviceEntry(MODEM)}),

@@ -14,6 +14,7 @@ import {
   pauseJob,
 } from '~domain/jobStatus';
 import {applyWork} from '~domain/jobWork';
+import {closeMissedVisit} from '~domain/missedVisit';
 import ValidationError from '~domain/ValidationError';
 import {
   deleteRecord,
@@ -28,12 +29,12 @@ const finalizeJob = (job, timestamp) => {
   return {...updateJobTotal(job), updatedAt: timestamp};
 };
 
-/** Returns a reducer that applies `edit(job, payload)` to job `payload.jobId`. */
+/** Returns a reducer that applies `edit(job, payload, now)` to `payload.jobId`. */
 const createJobEditor =
   edit =>
   (draft, {payload, meta}) =>
     updateRecord(draft, payload.jobId, job =>
-      finalizeJob(edit(job, payload), meta.timestamp),
+      finalizeJob(edit(job, payload, meta.timestamp), meta.timestamp),
     );
 
 const updateItem = (items, id, changes) => {
@@ -60,24 +61,25 @@ const jobsSlice = createSlice({
 
     /**
      * Takes {jobId, status} and optionally `timestamp` (default: now),
-     * `pausedJobId` (the active job that the user agreed to pause) and
-     * `shouldStartShift`, which shiftsSlice handles.
+     * `shouldStartShift` for shiftsSlice, and the `activeJobId` that the user
+     * agreed to pause or, with `shouldCompleteActiveJob`, to complete.
      */
     moveJob: {
       prepare: move => ({
         payload: {...move, pauseNoteId: createId(), shiftId: createId()},
       }),
       reducer: (draft, {payload, meta}) => {
-        const {jobId, status, pausedJobId, pauseNoteId} = payload;
+        const {jobId, status, activeJobId, pauseNoteId} = payload;
         const now = meta.timestamp;
         const activeJob = selectActiveJob({jobs: current(draft)});
         if (isActiveStatus(status) && activeJob && activeJob.id !== jobId) {
-          if (activeJob.id !== pausedJobId) {
+          if (activeJob.id !== activeJobId) {
             throw new ValidationError('anotherJobActive');
           }
-          replaceRecord(draft, pausedJobId, job =>
-            finalizeJob(pauseJob(job, pauseNoteId, now), now),
-          );
+          const closedJob = payload.shouldCompleteActiveJob
+            ? applyStatus(activeJob, 'completed', activeJob.onJobAt)
+            : pauseJob(activeJob, pauseNoteId, now);
+          replaceRecord(draft, activeJobId, () => finalizeJob(closedJob, now));
         }
         replaceRecord(draft, jobId, job =>
           finalizeJob(applyStatus(job, status, payload.timestamp ?? now), now),
@@ -97,6 +99,8 @@ const jobsSlice = createSlice({
       replaceRecord(draft, payload.jobId, job =>
         finalizeJob({...job, surveySmsSentAt: timestamp}, timestamp),
       ),
+
+    markVisitMissed: createJobEditor(closeMissedVisit),
 
     addDevice: createJobEditor((job, {device, line}) =>
       insertDevice(job, {device, line}),
@@ -139,6 +143,7 @@ export const {
   moveJob,
   correctJobTimes,
   markSurveySent,
+  markVisitMissed,
   addDevice,
   updateDevice,
   removeDevice,

@@ -81,7 +81,7 @@ describe('status', () => {
     const {saveAction, readStoredData} = await openTestStore({jobs});
 
     await saveAction(
-      moveJob({jobId: jobs[1].id, status: 'onRoute', pausedJobId: jobs[0].id}),
+      moveJob({jobId: jobs[1].id, status: 'onRoute', activeJobId: jobs[0].id}),
     );
 
     expect((await readStoredData()).jobs[0]).toMatchObject({

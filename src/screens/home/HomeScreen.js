@@ -21,7 +21,7 @@ import {
 } from '~redux/selectors/jobSelectors';
 import ActiveJobCard from './components/ActiveJobCard';
 import HomeHeader from './components/HomeHeader';
-import OverdueShiftBanner from './components/OverdueShiftBanner';
+import LongShiftBanner from './components/LongShiftBanner';
 import ProfitCard from './components/ProfitCard';
 import ScheduledJobRow from './components/ScheduledJobRow';
 
@@ -71,7 +71,7 @@ const HomeScreen = ({navigation}) => {
           />
         </ButtonRow>
       }>
-      <OverdueShiftBanner />
+      <LongShiftBanner />
       {!isShort && profitCard}
       {activeJob && (
         <ActiveJobCard

@@ -41,17 +41,15 @@ const useBackupRestore = () => {
   };
 
   const confirmRestore = async ({dataSet, exportedAt}) => {
+    const savedTime = `${formatDate(exportedAt)} at ${formatTime(exportedAt)}`;
+    const backupContents = describeDataSet(dataSet);
     const currentContents = getSavedState
       ? `: ${describeDataSet(toDataSet(await getSavedState()))}`
       : '';
     return confirmAction({
       icon: History,
-      title: `Restore the backup of ${formatDate(exportedAt)}, ${formatTime(
-        exportedAt,
-      )}?`,
-      message: `It holds ${describeDataSet(
-        dataSet,
-      )}.\n\nIt replaces everything on this phone${currentContents}.`,
+      title: 'Restore this backup?',
+      message: `It was saved on ${savedTime}. It holds ${backupContents}.\n\nIt replaces everything on this phone${currentContents}.`,
       confirmLabel: 'Restore',
       isDestructive: true,
     });

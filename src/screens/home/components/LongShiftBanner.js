@@ -1,23 +1,26 @@
 import Clock from 'lucide-react-native/icons/clock';
 import Banner from '~components/feedback/Banner';
-import {isOverdueShift} from '~domain/shift';
+import {formatDuration} from '~domain/dateFormat';
+import {isLongShift} from '~domain/shift';
 import {useCurrentMinute} from '~hooks/useClock';
 import useShiftToggle from '~screens/shifts/useShiftToggle';
 
-const OverdueShiftBanner = () => {
+const LongShiftBanner = () => {
   const {openShift, toggleShift} = useShiftToggle();
   const now = useCurrentMinute();
-  if (!openShift || !isOverdueShift(openShift, now)) {
+  if (!openShift || !isLongShift(openShift, now)) {
     return null;
   }
   return (
     <Banner
       tone="warning"
       icon={Clock}
-      message="Your shift has been open for more than 24 hours."
+      message={`Your shift has been open for ${formatDuration(
+        now - openShift.startedAt,
+      )}.`}
       action={{label: 'End it', onPress: toggleShift}}
     />
   );
 };
 
-export default OverdueShiftBanner;
+export default LongShiftBanner;

@@ -1,6 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
 import Ban from 'lucide-react-native/icons/ban';
 import Clock from 'lucide-react-native/icons/clock';
+import DoorClosed from 'lucide-react-native/icons/door-closed';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash-2';
 import Undo from 'lucide-react-native/icons/undo-2';
@@ -8,6 +9,7 @@ import {ROUTES} from '~constants/routes';
 import {useDialog} from '~context/DialogContext';
 import {getJobTitle} from '~domain/job';
 import {
+  isActiveStatus,
   isOpenStatus,
   listTimedStatuses,
   PREVIOUS_STATUS,
@@ -17,6 +19,7 @@ import useJobStatus from '~hooks/useJobStatus';
 import useRemoval from '~hooks/useRemoval';
 import {removeJob} from '~redux/slices/jobsSlice';
 import JobTimesSheet from './components/JobTimesSheet';
+import useMissedVisit from './useMissedVisit';
 
 /** Returns a function that opens the menu of `job`. */
 const useJobMenu = job => {
@@ -24,6 +27,7 @@ const useJobMenu = job => {
   const {openActionMenu, openSheet} = useDialog();
   const {stepJobBack, cancelJob} = useJobStatus();
   const {removeAfterConfirming} = useRemoval();
+  const reportMissedVisit = useMissedVisit(job);
   const previousStatus = PREVIOUS_STATUS[job.status];
 
   const deleteJob = () =>
@@ -50,6 +54,11 @@ const useJobMenu = job => {
         label: `Back to ${STATUS_LABELS[previousStatus]}`,
         icon: Undo,
         onPress: () => stepJobBack(job),
+      },
+      isActiveStatus(job.status) && {
+        label: 'No one home',
+        icon: DoorClosed,
+        onPress: reportMissedVisit,
       },
       isOpenStatus(job.status) && {
         label: 'Cancel job',

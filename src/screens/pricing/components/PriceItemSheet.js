@@ -51,7 +51,7 @@ const PriceItemSheet = ({
       <PriceFields
         form={form}
         payLabel={kind === 'jobType' ? 'Base pay' : 'Pay'}
-        focusedField={item ? 'pay' : 'name'}
+        focusedField={item || initialName ? 'pay' : 'name'}
       />
     </FormSheet>
   );
