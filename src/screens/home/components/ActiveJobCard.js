@@ -32,7 +32,9 @@ const ActiveJobCard = ({job, onAdvance}) => {
           />
           <Amount cents={job.totalCents} variant="heading" />
         </WrapRow>
-        <Text variant="heading">{getJobTitle(job)}</Text>
+        <Text variant="heading" numberOfLines={2}>
+          {getJobTitle(job)}
+        </Text>
         <Hint>{joinDetails(job.jobTypeName, getSecondaryAddress(job))}</Hint>
       </Touchable>
       <JobStatusButton status={job.status} onPress={onAdvance} />

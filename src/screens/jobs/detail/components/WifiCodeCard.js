@@ -27,7 +27,7 @@ const WifiCodeCard = ({ssid, password}) => {
 
 const styles = StyleSheet.create({
   card: {flexDirection: 'row', alignItems: 'center', padding: SPACING.sm},
-  caption: {flex: 1},
+  caption: {flex: 1, paddingLeft: SPACING.xs},
 });
 
 export default WifiCodeCard;
