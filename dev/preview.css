@@ -77,7 +77,9 @@ body {
     width: 390px;
     height: min(844px, 100% - 32px);
     border-radius: 36px;
-    box-shadow: 0 0 0 8px #0f172a, 0 24px 48px #0f172a55;
+    box-shadow:
+      0 0 0 8px #0f172a,
+      0 24px 48px #0f172a55;
   }
 
   .status-bar {

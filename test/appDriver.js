@@ -13,7 +13,9 @@ const CONTROL_ROLES = /^(button|tab|radio|checkbox|switch)$/;
 
 const TIME_STEP_MS = 100;
 
-/** Advances in steps, because a render between two timers may start the second. */
+/**
+ * Advances in steps, because a render between two timers may start the second.
+ */
 export const advanceTime = async (durationMs = SETTLE_MS) => {
   await act(async () => {});
   for (let elapsedMs = 0; elapsedMs < durationMs; elapsedMs += TIME_STEP_MS) {
@@ -40,7 +42,10 @@ export const launchAppWithStorage = async storage => {
   };
 };
 
-/** Launches with `buildDataSet(records)`, or as a fresh install without `records`. */
+/**
+ * Launches with `buildDataSet(records)`, or as a fresh install without
+ * `records`.
+ */
 export const launchApp = async records =>
   launchAppWithStorage(await createTestStorage(records));
 
@@ -77,7 +82,10 @@ export const pickDateTime = async (fieldLabel, timeText) => {
   await pressControls('Done');
 };
 
-/** Returns the first row or figure that a screen reader speaks together with `text`. */
+/**
+ * Returns the first row or figure that a screen reader speaks together with
+ * `text`.
+ */
 export const getTextGroup = text => {
   let element = screen.getAllByText(text)[0].parent;
   while (element.type !== 'View' || !element.props.accessible) {

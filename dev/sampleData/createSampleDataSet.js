@@ -110,7 +110,10 @@ const addPastDays = (context, {dayCount, jobCount}, now) => {
   }
 };
 
-/** Returns a technician's records up to now. `seed` fixes everything but the ids. */
+/**
+ * Returns a technician's records up to now. `seed` fixes everything but the
+ * ids.
+ */
 const createSampleDataSet = (sizeName, seed = 1) => {
   const now = Math.floor(Date.now() / MINUTE_MS) * MINUTE_MS;
   const context = {

@@ -37,15 +37,15 @@ const pickWork = ({random, priceItems, equipmentKinds}, isInstallation) => {
   return createWork({tasks, equipmentKinds, quantities});
 };
 
-/** Returns a random job. `fields` holds its status and times, with `createdAt`. */
+/**
+ * Returns a random job. `fields` holds its status and times, with `createdAt`.
+ */
 const createSampleJob = (context, fields) => {
   const {random, priceItems, jobs} = context;
   const typeName = random.pickItem(JOB_TYPE_NAMES);
   const jobType = priceItems.find(item => item.name === typeName);
   const bareJob = createJob({
-    customerName: `${random.pickItem(FIRST_NAMES)} ${random.pickItem(
-      LAST_NAMES,
-    )}`,
+    customerName: `${random.pickItem(FIRST_NAMES)} ${random.pickItem(LAST_NAMES)}`,
     customerPhone: `31255501${random.pickInteger(10, 99)}`,
     address: `${random.pickInteger(2, 2400)} ${random.pickItem(STREETS)}`,
     workOrderNumber: String(

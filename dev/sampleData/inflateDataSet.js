@@ -27,7 +27,9 @@ const inflateJob = job =>
     })),
   });
 
-/** Returns `dataSet` with long names and six-figure totals, to check layouts. */
+/**
+ * Returns `dataSet` with long names and six-figure totals, to check layouts.
+ */
 const inflateDataSet = dataSet => ({
   ...dataSet,
   priceItems: dataSet.priceItems.map(inflateCatalogItem),

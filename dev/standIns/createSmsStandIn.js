@@ -1,4 +1,7 @@
-/** An SMS service that reports each message to `onCompose` and resolves to `getResult()`. */
+/**
+ * An SMS service that reports each message to `onCompose` and resolves to
+ * `getResult()`.
+ */
 const createSmsStandIn = ({getResult, onCompose}) => ({
   composeSms: async (phone, body) => {
     onCompose({phone, body});

@@ -1,4 +1,7 @@
-/** A file or pasted text that is refused. `message` gives the cause in the user's words. */
+/**
+ * A file or pasted text that is refused. `message` gives the cause in the
+ * user's words.
+ */
 export default class FileError extends Error {
   constructor(message) {
     super(message);

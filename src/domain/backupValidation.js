@@ -29,7 +29,8 @@ const findSchemaProblem = (schema, value, subject) => {
     : `${subject} has a missing or wrong “${v.getDotPath(issue) ?? 'value'}”.`;
 };
 
-// Each function below returns the first problem in the user's words, or undefined.
+// Each function below returns the first problem in the user's words, or
+// undefined.
 
 export const findSettingsProblem = settings =>
   findSchemaProblem(SETTINGS_SCHEMA, settings, 'The settings section');
@@ -67,9 +68,7 @@ export const findCollectionProblem = dataSet => {
     priceItems.length > LIMITS.priceItemCount &&
       `It has more than ${formatInteger(LIMITS.priceItemCount)} prices.`,
     equipmentKinds.length > LIMITS.equipmentKindCount &&
-      `It has more than ${formatInteger(
-        LIMITS.equipmentKindCount,
-      )} equipment kinds.`,
+      `It has more than ${formatInteger(LIMITS.equipmentKindCount)} equipment kinds.`,
     hasDuplicateName(priceItems) && 'Two prices have the same name.',
     hasDuplicateName(equipmentKinds) &&
       'Two equipment kinds have the same name.',

@@ -117,7 +117,5 @@ export const buildCsv = (sheetName, records) => {
     ...rows.map(row => columns.map(column => row[column])),
   ];
   // A spreadsheet that splits on semicolons must not start a new cell mid-text.
-  return `${BYTE_ORDER_MARK}${Papa.unparse(table, {
-    quotes: cell => /[;\t]/.test(cell),
-  })}\r\n`;
+  return `${BYTE_ORDER_MARK}${Papa.unparse(table, {quotes: cell => /[;\t]/.test(cell)})}\r\n`;
 };

@@ -7,7 +7,9 @@ import {sumShortPay} from './shortPay';
 
 const joinPresent = (parts, separator) => parts.filter(Boolean).join(separator);
 
-/** Returns the plain-text message that asks the office to correct `statement`. */
+/**
+ * Returns the plain-text message that asks the office to correct `statement`.
+ */
 export const buildDisputeText = (
   {statement, shortPaidJobs, outstandingCents, markedCents},
   currencySymbol,
@@ -32,9 +34,7 @@ export const buildDisputeText = (
           ', ',
         ),
         `Work: ${joinPresent([job.jobTypeName, describeWork(job)], ', ')}`,
-        `Expected ${format(job.totalCents)}, paid ${format(
-          paidCents,
-        )}, difference ${format(shortCents)}`,
+        `Expected ${format(job.totalCents)}, paid ${format(paidCents)}, difference ${format(shortCents)}`,
         note && `Note: ${note}`,
       ],
       '\n',
@@ -47,9 +47,7 @@ export const buildDisputeText = (
   ];
 
   return [
-    `Hello,\n\nMy pay for ${period} is less than my records show. Could you please check ${
-      hasJobs ? 'the following' : 'it'
-    }?`,
+    `Hello,\n\nMy pay for ${period} is less than my records show. Could you please check ${hasJobs ? 'the following' : 'it'}?`,
     ...shortPaidJobs.map(describeJob),
     joinPresent(totals, '\n'),
     'Thank you.',

@@ -36,6 +36,9 @@ export const DEDUCTION_KIND_LABELS = {
 export const describeExpense = ({deductionKind, note}) =>
   joinDetails(DEDUCTION_KIND_LABELS[deductionKind], note);
 
-/** `fields` holds at least `payStatementId`, `deductionKind`, `date` and `amountCents`. */
+/**
+ * `fields` holds at least `payStatementId`, `deductionKind`, `date` and
+ * `amountCents`.
+ */
 export const createDeduction = fields =>
   createExpense({scope: 'week', category: 'other', ...fields});

@@ -65,7 +65,10 @@ export const assertDeviceLimit = job => {
   }
 };
 
-/** Whether another of `devices` has the serial of `device`, ignoring case and separators. */
+/**
+ * Whether another of `devices` has the serial of `device`, ignoring case and
+ * separators.
+ */
 export const hasDuplicateSerial = (device, devices) => {
   const serialKey = toSearchText([device.serial]);
   return (

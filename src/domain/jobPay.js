@@ -37,7 +37,9 @@ export const createJobTypeSnapshot = jobType => ({
   baseLines: jobType.id === null ? [] : [createPriceLine(jobType, 1)],
 });
 
-/** Replaces the type and base line of `job`. Without `snapshot`, returns `job`. */
+/**
+ * Replaces the type and base line of `job`. Without `snapshot`, returns `job`.
+ */
 export const applyJobType = (job, snapshot) => {
   if (!snapshot) {
     return job;
@@ -47,7 +49,9 @@ export const applyJobType = (job, snapshot) => {
   return {...job, jobTypeId, jobTypeName, lines: [...baseLines, ...otherLines]};
 };
 
-/** Orders `lines` for display and merges those of equal source, name and pay. */
+/**
+ * Orders `lines` for display and merges those of equal source, name and pay.
+ */
 export const mergeEqualLines = lines => {
   const linesByKey = new Map();
   for (const line of lines) {

@@ -37,7 +37,9 @@ export const isActiveStatus = status =>
 
 export const isOpenStatus = status => status in NEXT_STATUS;
 
-/** Whether an open job is under way, has no time, or is due before `timestamp`. */
+/**
+ * Whether an open job is under way, has no time, or is due before `timestamp`.
+ */
 export const isDueBy = (job, timestamp) =>
   isActiveStatus(job.status) ||
   job.scheduledAt === null ||
@@ -68,7 +70,8 @@ const stepBack = (job, status) => {
   }
   const field = STATUS_TIME_FIELDS[status];
   const clearedField = STATUS_TIME_FIELDS[job.status];
-  // A job logged as already done has no earlier time, and must not lose its day.
+  // A job logged as already done has no earlier time, and must not lose its
+  // day.
   const timestamp = job[field] ?? job[clearedField];
   return {...job, status, [field]: timestamp, [clearedField]: null};
 };
@@ -87,7 +90,9 @@ export const applyStatus = (job, status, timestamp) => {
   throw new ValidationError('statusChanged');
 };
 
-/** Returns an active job to scheduled, and notes its arrival time if it fits. */
+/**
+ * Returns an active job to scheduled, and notes its arrival time if it fits.
+ */
 export const pauseJob = (job, noteId, timestamp) => {
   const pausedJob = resetToScheduled(job);
   if (
@@ -112,7 +117,10 @@ export const listTimedStatuses = job => {
     : statuses.slice(0, statuses.indexOf(job.status) + 1);
 };
 
-/** Sets the status times in `changes`, which must be in order and not after `now`. */
+/**
+ * Sets the status times in `changes`, which must be in order and not after
+ * `now`.
+ */
 export const applyStatusTimes = (job, changes, now) => {
   const fields = listTimedStatuses(job).map(
     status => STATUS_TIME_FIELDS[status],

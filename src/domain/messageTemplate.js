@@ -19,9 +19,7 @@ export const validateTemplate = (template, placeholderNames) => {
     .match(PLACEHOLDER)
     ?.find(match => !placeholders.includes(match));
   return unknownPlaceholder
-    ? `${unknownPlaceholder} can't be filled in. Use ${placeholders.join(
-        ' or ',
-      )}.`
+    ? `${unknownPlaceholder} can't be filled in. Use ${placeholders.join(' or ')}.`
     : validateLength(template, LIMITS.templateLength);
 };
 

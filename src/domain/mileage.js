@@ -4,7 +4,10 @@ import {sumBy} from './money';
 import {toDate} from './period';
 import {MILEAGE_RATES} from './taxData';
 
-/** Returns the rates of `year` in date order. A custom rate replaces one of its date. */
+/**
+ * Returns the rates of `year` in date order. A custom rate replaces one of its
+ * date.
+ */
 export const listMileageRates = (year, customRates) => {
   const ratesByDate = new Map(
     [...MILEAGE_RATES, ...customRates].map(rate => [rate.effectiveDate, rate]),
@@ -15,7 +18,9 @@ export const listMileageRates = (year, customRates) => {
     .map(date => ratesByDate.get(date));
 };
 
-/** Prices each shift's miles at the one of `rates` in effect when it started. */
+/**
+ * Prices each shift's miles at the one of `rates` in effect when it started.
+ */
 export const calculateMileageDeduction = (shifts, rates) => {
   const findRate = shift =>
     rates.findLast(rate => rate.effectiveDate <= toDate(shift.startedAt));
@@ -40,8 +45,6 @@ export const validateMileageRate = text => {
   return mills === null ||
     mills < MIN_RATE_MILLS ||
     mills > LIMITS.mileageRateMills
-    ? `Enter cents, like 72.5, from ${MIN_RATE_MILLS / 10} to ${
-        LIMITS.mileageRateMills / 10
-      }.`
+    ? `Enter cents, like 72.5, from ${MIN_RATE_MILLS / 10} to ${LIMITS.mileageRateMills / 10}.`
     : undefined;
 };

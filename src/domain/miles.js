@@ -18,9 +18,7 @@ export const parseMiles = text => {
 /** "1,204 mi" or "86.5 mi" */
 export const formatMiles = miles => {
   const decimal = toTenths(miles) % 10;
-  return `${formatInteger(Math.floor(miles))}${
-    decimal > 0 ? `.${decimal}` : ''
-  } mi`;
+  return `${formatInteger(Math.floor(miles))}${decimal > 0 ? `.${decimal}` : ''} mi`;
 };
 
 export const validateMiles = text => {

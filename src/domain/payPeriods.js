@@ -80,7 +80,10 @@ export const sumPayPeriods = periods => {
   };
 };
 
-/** Returns what periods before `statement` are still owed, oldest first: [{statement, kind, owedCents}]. */
+/**
+ * Returns what periods before `statement` are still owed, oldest first:
+ * [{statement, kind, owedCents}].
+ */
 export const listEarlierDebts = (periods, statement) =>
   periods
     .filter(period => period.statement.endDate < statement.startDate)

@@ -7,7 +7,9 @@ export const PAYMENT_KIND_LABELS = {
   retainage: 'Retainage released',
 };
 
-/** `fields` holds at least `id`, and the inclusive `startDate` and `endDate`. */
+/**
+ * `fields` holds at least `id`, and the inclusive `startDate` and `endDate`.
+ */
 export const createPayStatement = fields => ({
   payments: [],
   retainageCents: 0,
@@ -42,8 +44,8 @@ const calculateUnpaidRetainage = statement =>
   );
 
 /**
- * Returns the payments of `statement`, and the retainage marked as released. One
- * with a `sourceStatementId` arrived inside that statement's deposit.
+ * Returns the payments of `statement`, and the retainage marked as released.
+ * One with a `sourceStatementId` arrived inside that statement's deposit.
  */
 export const listReceipts = statement => {
   const {payments, retainageReleasedDate: date} = statement;
@@ -75,7 +77,10 @@ const getPayStatus = ({
   return outstandingCents > 0 ? 'short' : 'overpaid';
 };
 
-/** `movedCents` is the part of this statement's deposit that settled earlier ones. */
+/**
+ * `movedCents` is the part of this statement's deposit that settled earlier
+ * ones.
+ */
 export const calculateBalance = ({
   statement,
   earnedCents,

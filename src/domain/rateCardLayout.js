@@ -81,7 +81,9 @@ const readTypedLine = ({label, amountText}) => ({
   isTyped: true,
 });
 
-/** Takes the longest of `nameCells`, since a shorter one is a code or a unit. */
+/**
+ * Takes the longest of `nameCells`, since a shorter one is a code or a unit.
+ */
 const pickName = (nameCells, rowText) => {
   const nameWithCommas = nameCells.join(', ');
   return rowText.includes(nameWithCommas)
@@ -137,7 +139,9 @@ const classifyRow = (row, delimiter) => {
   return /\p{Sc}/u.test(typedLine.amountText) ? 'typed' : 'either';
 };
 
-/** Marks titles: rows with title words, and unpriced rows or years at the top. */
+/**
+ * Marks titles: rows with title words, and unpriced rows or years at the top.
+ */
 const markTitles = (entries, isMostlyCells) => {
   const isPriced = ({payText = '', isTyped}) =>
     isAmountCell(payText) &&
@@ -181,7 +185,9 @@ const readBareRows = ({rows, delimiter}) => {
   return markTitles(entries, cellsCount > typedCount);
 };
 
-/** Returns one entry per row of `table`, with the row's `rowNumber` and `text`. */
+/**
+ * Returns one entry per row of `table`, with the row's `rowNumber` and `text`.
+ */
 export const readRateCardEntries = table => {
   const header = table.rows.find(isHeaderRow);
   const entries = header ? readHeadedRows(table, header) : readBareRows(table);

@@ -16,7 +16,10 @@ const listKnownKinds = (name, existingItemsByKey) =>
     existingItemsByKey.has(getCatalogKey({kind, name})),
   );
 
-/** A stated kind wins. Otherwise a known name keeps its kind, and a new one is a task. */
+/**
+ * A stated kind wins. Otherwise a known name keeps its kind, and a new one is a
+ * task.
+ */
 const resolveKind = (item, existingItemsByKey) => ({
   ...item,
   kind: item.kind ?? listKnownKinds(item.name, existingItemsByKey)[0] ?? 'task',

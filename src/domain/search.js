@@ -10,7 +10,9 @@ const normalizeText = text =>
     .replace(IGNORED_CHARACTERS, '')
     .replace(STROKED_LETTERS, letter => PLAIN_LETTERS[letter]);
 
-/** Returns `fields` without case, accents and separators, one field per line. */
+/**
+ * Returns `fields` without case, accents and separators, one field per line.
+ */
 export const toSearchText = fields => normalizeText(fields.join('\n'));
 
 export const toSearchWords = query =>

@@ -26,7 +26,10 @@ export const DEFAULT_SETTINGS = {
   firstChangeSinceBackupAt: null,
 };
 
-/** Whether there are changes and no backup for 14 days, counted from the first change if none. */
+/**
+ * Whether there are changes and no backup for 14 days, counted from the first
+ * change if none.
+ */
 export const isBackupDue = ({lastBackupAt, firstChangeSinceBackupAt}, now) =>
   firstChangeSinceBackupAt !== null &&
   countDaysBetween(lastBackupAt ?? firstChangeSinceBackupAt, now) >=

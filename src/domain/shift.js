@@ -16,7 +16,9 @@ const doShiftsOverlap = (first, second) =>
   isEarlierMinute(first.startedAt, second.endedAt ?? Infinity) &&
   isEarlierMinute(second.startedAt, first.endedAt ?? Infinity);
 
-/** Throws if `shift` is out of order, after `now`, or overlaps one of `shifts`. */
+/**
+ * Throws if `shift` is out of order, after `now`, or overlaps one of `shifts`.
+ */
 export const assertValidShift = (shift, shifts, now) => {
   if (isEarlierMinute(now, shift.startedAt)) {
     throw new ValidationError('futureTime', 'startedAt');
@@ -34,7 +36,10 @@ export const assertValidShift = (shift, shifts, now) => {
   }
 };
 
-/** Returns the milliseconds of `shift` inside `range`. An open shift ends at `now`. */
+/**
+ * Returns the milliseconds of `shift` inside `range`. An open shift ends at
+ * `now`.
+ */
 export const calculateShiftTimeInRange = (shift, range, now) =>
   Math.max(
     0,

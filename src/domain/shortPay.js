@@ -16,10 +16,10 @@ const listMarkedJobs = (statement, jobs) =>
   });
 
 /**
- * Returns the `shortPaidJobs` that are still unsettled, as {job, paidCents, note,
- * shortCents}, and the `markedCents` still owed on them. Back pay or a write-off
- * settles the job whose shortfall it equals. Any other amount goes first to the
- * part of the gap that no job explains.
+ * Returns the `shortPaidJobs` that are still unsettled, as {job, paidCents,
+ * note, shortCents}, and the `markedCents` still owed on them. Back pay or a
+ * write-off settles the job whose shortfall it equals. Any other amount goes
+ * first to the part of the gap that no job explains.
  */
 export const findShortPay = ({
   statement,

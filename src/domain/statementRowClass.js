@@ -49,7 +49,10 @@ const mayBeUnsignedDeduction = row => {
   return isNamed && !REPAYMENT_WORDS.test(row.description);
 };
 
-/** Returns the rows of each job that its own rows and the unnumbered ones under it pay exactly. */
+/**
+ * Returns the rows of each job that its own rows and the unnumbered ones under
+ * it pay exactly.
+ */
 const listExactlyPaidRows = (rows, jobsByKey) =>
   groupByKey(
     rows.filter(row => row.cents >= 0),
@@ -61,7 +64,10 @@ const listExactlyPaidRows = (rows, jobsByKey) =>
     )
     .flatMap(([, jobRows]) => jobRows);
 
-/** Splits `rows` into `payRows` and `withheldRows`. `chosenClasses` is keyed by row number. */
+/**
+ * Splits `rows` into `payRows` and `withheldRows`. `chosenClasses` is keyed by
+ * row number.
+ */
 export const classifyRows = (rows, chosenClasses, jobsByKey) => {
   const exactlyPaidRows = new Set(listExactlyPaidRows(rows, jobsByKey));
 
@@ -81,7 +87,7 @@ export const classifyRows = (rows, chosenClasses, jobsByKey) => {
       ...row,
       rowClass,
       workOrder:
-        rowClass === 'jobAbove' ? row.workOrderAbove ?? '' : row.workOrder,
+        rowClass === 'jobAbove' ? (row.workOrderAbove ?? '') : row.workOrder,
     };
   });
   const isPayRow = row => row.rowClass in PAY_CLASS_LABELS;

@@ -50,7 +50,10 @@ const readRow = (
   };
 };
 
-/** A total word after a work order describes that job, so only earlier cells count. */
+/**
+ * A total word after a work order describes that job, so only earlier cells
+ * count.
+ */
 const isSummaryRow = ({cells}, workOrderIndex) => {
   const workOrder = cells[workOrderIndex] ?? '';
   if (looksLikeWorkOrder(workOrder)) {
@@ -86,7 +89,10 @@ const linkUnnumberedRows = entries => {
   });
 };
 
-/** Turns a retainage column into one negative row, with every amount before retainage. */
+/**
+ * Turns a retainage column into one negative row, with every amount before
+ * retainage.
+ */
 const separateRetainage = (entries, header, isAmountNet) => {
   const retainedCents = sumBy(entries, entry => entry.retainedCents);
   if (retainedCents === 0) {

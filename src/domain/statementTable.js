@@ -105,7 +105,7 @@ const suggestColumns = (columns, headings, isKnownWorkOrder) => {
   const knownCounts = countCells(isKnownWorkOrder);
   const workOrderIndex = knownCounts.some(count => count > 0)
     ? knownCounts.indexOf(Math.max(...knownCounts))
-    : findHeadingIndexes(headings, WORK_ORDER_HEADINGS)[0] ?? 0;
+    : (findHeadingIndexes(headings, WORK_ORDER_HEADINGS)[0] ?? 0);
   const moneyCounts = countCells(
     cell => isAmountCell(cell) && hasMoneyFormat(cell),
   );

@@ -72,8 +72,9 @@ const createRow = (rawCells, rowNumber, delimiter) => {
 };
 
 /**
- * Parses pasted or imported `text` into {delimiter, rows}. Each non-blank row is
- * {rowNumber, cells, text}. Throws a FileError if the whole table is unreadable.
+ * Parses pasted or imported `text` into {delimiter, rows}. Each non-blank row
+ * is {rowNumber, cells, text}. Throws a FileError if the whole table is
+ * unreadable.
  */
 export const readTable = text => {
   assertReadableText(text);
@@ -95,9 +96,7 @@ export const readTable = text => {
     const row = createRow(rawCells, rowNumber, delimiter);
     if (row.text.length > LIMITS.tableRowLength) {
       throw new FileError(
-        `Row ${rowNumber} is over the limit of ${formatInteger(
-          LIMITS.tableRowLength,
-        )} characters.`,
+        `Row ${rowNumber} is over the limit of ${formatInteger(LIMITS.tableRowLength)} characters.`,
       );
     }
     if (row.cells.length > 0) {
@@ -105,9 +104,7 @@ export const readTable = text => {
     }
     if (rows.length > LIMITS.tableRowCount) {
       throw new FileError(
-        `This table is over the limit of ${formatInteger(
-          LIMITS.tableRowCount,
-        )} rows.`,
+        `This table is over the limit of ${formatInteger(LIMITS.tableRowCount)} rows.`,
       );
     }
   };

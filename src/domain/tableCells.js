@@ -45,7 +45,9 @@ export const parseSignedAmount = cell => {
 
 export const isAmountCell = cell => parseSignedAmount(cell) !== null;
 
-/** Whether an amount has a currency symbol or cents, unlike a year or a count. */
+/**
+ * Whether an amount has a currency symbol or cents, unlike a year or a count.
+ */
 export const hasMoneyFormat = cell => /\p{Sc}|[.,]\d\d\b/u.test(cell);
 
 export const describeBadAmount = cell => {
@@ -60,7 +62,10 @@ export const describeBadAmount = cell => {
 /** Returns "$0.35" for "$0.35/ft". */
 export const removeUnit = cell => cell.replace(TRAILING_UNIT, '$1');
 
-/** Splits a line such as "Wall fish $25" into {label, amountText}, or returns null. */
+/**
+ * Splits a line such as "Wall fish $25" into {label, amountText}, or returns
+ * null.
+ */
 export const splitTypedLine = line => {
   const [, label, amountText] =
     (line.length <= MAX_TYPED_LINE_LENGTH && line.match(TYPED_LINE)) || [];
@@ -79,7 +84,9 @@ const isTotalLabel = text => {
 export const isTotalRow = row =>
   isTotalLabel(row.cells.find(cell => /\p{L}/u.test(cell)) ?? '');
 
-/** Matches the replacement character, and UTF-8 that was read as Windows-1252. */
+/**
+ * Matches the replacement character, and UTF-8 that was read as Windows-1252.
+ */
 export const isGarbled = text => /\uFFFD|[ÂÃ][\u0080-\u00BF]|â€/.test(text);
 
 export const getUsualCellCount = rows => {

@@ -56,7 +56,10 @@ const listTaxPeriods = year =>
     dueAt: new Date(year, endMonth, ESTIMATED_TAX_DUE_DAY).getTime(),
   }));
 
-/** Returns the period whose payment is due next, on or after the day starting at `today`. */
+/**
+ * Returns the period whose payment is due next, on or after the day starting at
+ * `today`.
+ */
 export const findNextTaxPeriod = today => {
   const year = new Date(today).getFullYear();
   return [...listTaxPeriods(year - 1), ...listTaxPeriods(year)].find(
@@ -64,7 +67,10 @@ export const findNextTaxPeriod = today => {
   );
 };
 
-/** Each period's amount is the year-to-date share, less the earlier amounts, and at least 0. */
+/**
+ * Each period's amount is the year-to-date share, less the earlier amounts, and
+ * at least 0.
+ */
 const calculateSetAsides = (year, percent, getProfitUntil) => {
   let earlierCents = 0;
   return listTaxPeriods(year).map(period => {
@@ -77,7 +83,10 @@ const calculateSetAsides = (year, percent, getProfitUntil) => {
   });
 };
 
-/** `jobs`, `expenses` and `shifts` are those completed, dated and started in `year`. */
+/**
+ * `jobs`, `expenses` and `shifts` are those completed, dated and started in
+ * `year`.
+ */
 export const calculateTaxYear = ({year, jobs, expenses, shifts, settings}) => {
   const rates = listMileageRates(year, settings.customMileageRates);
   const mileage = calculateMileageDeduction(shifts, rates);

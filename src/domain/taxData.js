@@ -1,6 +1,9 @@
 // US federal figures. Add each new year's wage base and mileage rate here.
 
-/** The Social Security wage base. A year that is not listed uses the nearest one. */
+/**
+ * The Social Security wage base. A year that is not listed uses the nearest
+ * one.
+ */
 export const WAGE_BASE_CENTS_BY_YEAR = {2025: 17610000, 2026: 18450000};
 
 /** IRS standard mileage rates. A rate applies only within its own year. */

@@ -7,11 +7,7 @@ export const SAVE_FAILED_MESSAGE = "Couldn't save — try again";
 
 export const VALIDATION_MESSAGES = {
   anotherJobActive: 'Another job is already under way.',
-  catalogFull: `The list is full. It holds ${formatInteger(
-    LIMITS.priceItemCount,
-  )} prices and ${formatInteger(
-    LIMITS.equipmentKindCount,
-  )} equipment kinds, deleted ones included.`,
+  catalogFull: `The list is full. It holds ${formatInteger(LIMITS.priceItemCount)} prices and ${formatInteger(LIMITS.equipmentKindCount)} equipment kinds, deleted ones included.`,
   duplicateName: 'You already have one with this name.',
   duplicateRecord: 'This is already saved.',
   futureTime: FUTURE_TIME_MESSAGE,

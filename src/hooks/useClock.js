@@ -6,10 +6,13 @@ import {getPeriodRange, MINUTE_MS} from '~domain/period';
 const subscribeToClock = onTick => {
   let timer;
   const scheduleTick = () => {
-    timer = setTimeout(() => {
-      onTick();
-      scheduleTick();
-    }, MINUTE_MS - (Date.now() % MINUTE_MS));
+    timer = setTimeout(
+      () => {
+        onTick();
+        scheduleTick();
+      },
+      MINUTE_MS - (Date.now() % MINUTE_MS),
+    );
   };
   scheduleTick();
   // Timers stop while the app is in the background.

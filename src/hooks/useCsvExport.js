@@ -25,7 +25,10 @@ const SHEET_OPTIONS = [
   {value: 'shifts', label: 'Shifts and miles', icon: Clock},
 ];
 
-/** Returns `exportCsv(unit, timestamp)`, which asks what to export for that period. */
+/**
+ * Returns `exportCsv(unit, timestamp)`, which asks what to export for that
+ * period.
+ */
 const useCsvExport = () => {
   const store = useStore();
   const {files} = useServices();

@@ -5,7 +5,9 @@ import {useToast} from '~context/ToastContext';
 import {updateJob} from '~redux/slices/jobsSlice';
 import useSave from './useSave';
 
-/** Returns `textCustomer(job, body)`, which resolves to the composer's result. */
+/**
+ * Returns `textCustomer(job, body)`, which resolves to the composer's result.
+ */
 const useCustomerSms = () => {
   const {sms, clipboard} = useServices();
   const {openSheet} = useDialog();

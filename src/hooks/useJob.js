@@ -2,7 +2,10 @@ import {useState} from 'react';
 import {useSelector} from 'react-redux';
 import {selectJob} from '~redux/selectors/jobSelectors';
 
-/** Returns a job. After its deletion, a closing screen still gets its last value. */
+/**
+ * Returns a job. After its deletion, a closing screen still gets its last
+ * value.
+ */
 const useJob = jobId => {
   const job = useSelector(state => selectJob(state, jobId));
   const [lastJob, setLastJob] = useState(job);

@@ -42,9 +42,7 @@ const useJobStatus = () => {
       getRelativeDayName(completedAt)?.toLowerCase() ??
       `on ${formatDate(completedAt)}`;
     showToast(
-      `${formatCents(totalCents)} added. ${formatCents(
-        earningsCents,
-      )} earned ${day}.`,
+      `${formatCents(totalCents)} added. ${formatCents(earningsCents)} earned ${day}.`,
     );
   };
 

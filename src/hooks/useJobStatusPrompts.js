@@ -63,9 +63,7 @@ const useJobStatusPrompts = () => {
     chooseAction({
       icon: CalendarClock,
       title: 'Which day does it count for?',
-      message: `You arrived on ${formatWeekdayDate(onJobAt)} at ${formatTime(
-        onJobAt,
-      )}.`,
+      message: `You arrived on ${formatWeekdayDate(onJobAt)} at ${formatTime(onJobAt)}.`,
       choices: [
         {label: 'Today', value: Date.now(), variant: 'secondary'},
         {label: formatDay(onJobAt), value: onJobAt},

@@ -2,7 +2,9 @@ import {useRef} from 'react';
 
 const COOLDOWN_MS = 500;
 
-/** Wraps an async `handler` to ignore calls while it runs and for 500 ms after. */
+/**
+ * Wraps an async `handler` to ignore calls while it runs and for 500 ms after.
+ */
 const usePressGuard = handler => {
   const isLockedRef = useRef(false);
   return async (...args) => {

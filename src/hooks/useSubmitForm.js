@@ -10,7 +10,10 @@ const useSubmitForm = ({defaultValues, onSubmit, onDone}) => {
   const [exit, setExit] = useState(null);
   const isLockedRef = useRef(false);
 
-  /** Calls `leaveForm` after a render with `isDone`, which lifts the discard guard. */
+  /**
+   * Calls `leaveForm` after a render with `isDone`, which lifts the discard
+   * guard.
+   */
   const finish = leaveForm => setExit({leaveForm});
   useEffect(() => {
     exit?.leaveForm();

@@ -35,7 +35,9 @@ const useSurveySms = () => {
     }
   };
 
-  /** Sends the survey text of a job just completed, if it is on and possible. */
+  /**
+   * Sends the survey text of a job just completed, if it is on and possible.
+   */
   const offerSurvey = async job => {
     if (surveySmsEnabled && job.customerPhone) {
       await sendSurvey(job);

@@ -11,7 +11,9 @@ import {useToast} from '~context/ToastContext';
 import {createId} from '~domain/id';
 import {ANIMATION_MS} from '~theme/metrics';
 
-/** Each function resolves when its overlay closes; undefined means dismissed. */
+/**
+ * Each function resolves when its overlay closes; undefined means dismissed.
+ */
 const createDialogFunctions = openOverlay => {
   const chooseAction = props => openOverlay('dialog', ChoiceDialog, props);
   const openMenu = props => openOverlay('sheet', MenuSheet, props);

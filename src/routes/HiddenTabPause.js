@@ -2,7 +2,10 @@ import {useNavigation, useRoute} from '@react-navigation/native';
 import {useMemo} from 'react';
 import {Provider, useStore} from 'react-redux';
 
-/** Returns a view of `store` whose state advances only while the tab is selected. */
+/**
+ * Returns a view of `store` whose state advances only while the tab is
+ * selected.
+ */
 const createTabStore = (store, navigation, routeKey) => {
   let state = store.getState();
   return {

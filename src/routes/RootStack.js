@@ -35,7 +35,8 @@ const RootStack = () => {
         <Stack.Screen
           name={ROUTES.jobDetail}
           component={JobDetailTabs}
-          // From iOS 26 the back swipe covers the screen and competes with swipe rows.
+          // From iOS 26 the back swipe covers the screen and competes with
+          // swipe rows.
           options={{fullScreenGestureEnabled: false}}
         />
         <Stack.Screen name={ROUTES.jobForm} component={JobFormScreen} />

@@ -93,7 +93,8 @@ const readDocument = async (uri, maxByteCount) => {
     assertSizeLimit((await stat(path)).size, maxByteCount);
     // React Native reads a file URI from disk and decodes it natively.
     const response = await fetch(copy.localUri);
-    // For bytes that are not UTF-8, iOS returns no text where Android returns U+FFFD.
+    // For bytes that are not UTF-8, iOS returns no text where Android returns
+    // U+FFFD.
     return (await response.text()) ?? '\uFFFD';
   } finally {
     await unlink(path);
@@ -101,7 +102,9 @@ const readDocument = async (uri, maxByteCount) => {
 };
 
 const filesService = {
-  /** Writes the iterable `textChunks` and resolves to "saved" or "cancelled". */
+  /**
+   * Writes the iterable `textChunks` and resolves to "saved" or "cancelled".
+   */
   exportFile: async (fileName, textChunks) => {
     const path = `${EXPORT_DIRECTORY}/${fileName}`;
     await mkdir(EXPORT_DIRECTORY, {NSURLIsExcludedFromBackupKey: true});
@@ -125,7 +128,8 @@ const filesService = {
    */
   pickTextFile: async maxByteCount => {
     try {
-      // Providers mislabel JSON and CSV files, so the caller checks the content.
+      // Providers mislabel JSON and CSV files, so the caller checks the
+      // content.
       const [{uri, size}] = await pick({type: [types.allFiles]});
       assertSizeLimit(size, maxByteCount);
       return await readDocument(uri, maxByteCount);

@@ -20,7 +20,10 @@ const createAppDriver = page => {
     getControl,
     getField,
 
-    /** Opens the preview on Friday 2027-01-08 at 14:41, with the URL parameters in `query`. */
+    /**
+     * Opens the preview on Friday 2027-01-08 at 14:41, with the URL parameters
+     * in `query`.
+     */
     openPreview: async (query = '') => {
       await page.clock.setSystemTime('2027-01-08T14:41:00-06:00');
       await page.goto(`/?${query}`);
@@ -44,7 +47,10 @@ const createAppDriver = page => {
   };
 };
 
-/** Playwright's `test` with an `app` driver. Console errors and warnings fail it. */
+/**
+ * Playwright's `test` with an `app` driver. Console errors and warnings fail
+ * it.
+ */
 export const test = baseTest.extend({
   app: async ({page}, runTest) => {
     const problems = [];

@@ -7,7 +7,10 @@ const exceedsReadLimit = text =>
   text.length * 3 > ANDROID_READ_LIMIT_BYTES &&
   countUtf8Bytes(text) > ANDROID_READ_LIMIT_BYTES;
 
-/** The storage service in memory. Like Android, it cannot read a value over 2 MB. */
+/**
+ * The storage service in memory. Like Android, it cannot read a value over 2
+ * MB.
+ */
 const createMemoryStorage = () => {
   const entries = {};
 

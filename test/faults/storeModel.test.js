@@ -27,7 +27,10 @@ const SEED = Number(process.env.FAULT_SEED ?? 1);
 const SEQUENCE_LENGTH = 500;
 const SLOW_READ_MS = 10000;
 
-/** Opens the store. Its writes wait in `pendingWrites` until an operation settles them. */
+/**
+ * Opens the store. Its writes wait in `pendingWrites` until an operation
+ * settles them.
+ */
 const launchProcess = async ({disk}, faults = {}) => {
   const pendingWrites = [];
   const writeEntries = entries =>
@@ -99,7 +102,10 @@ const expectInvariants = async dataSet => {
   await expect(parseBackup(buildBackupText(dataSet))).resolves.toBeDefined();
 };
 
-/** Kills the process with its unfinished writes, and checks what the next one reads. */
+/**
+ * Kills the process with its unfinished writes, and checks what the next one
+ * reads.
+ */
 const restartProcess = async (system, seed) => {
   const random = createRandom(seed);
   jest.setSystemTime(Date.now() + random.pickInteger(-1, 30) * HOUR_MS);

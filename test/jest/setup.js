@@ -9,7 +9,8 @@ jest.mock('react-native-keyboard-controller', () =>
   require('react-native-keyboard-controller/jest'),
 );
 
-// React Native sets this on a phone, and React Navigation times its effects by it.
+// React Native sets this on a phone, and React Navigation times its effects by
+// it.
 global.navigator = {product: 'ReactNative'};
 
 // react-native-draggable-flatlist causes this one; see docs/releasing.md.

@@ -19,10 +19,7 @@ for (const {
 } of VARIANTS) {
   for (const scene of SCENES) {
     test(`${name}/${scene.name}`, async ({page, app}) => {
-      const query = `${scene.query.replace(
-        'sample',
-        dataSetName,
-      )}&fontScale=${fontScale}`;
+      const query = `${scene.query.replace('sample', dataSetName)}&fontScale=${fontScale}`;
       await page.setViewportSize({width, height});
       await openScene(app, {...scene, query});
 

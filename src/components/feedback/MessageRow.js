@@ -4,7 +4,8 @@ import Text from '~components/base/Text';
 import LinkButton from '~components/controls/LinkButton';
 import {RADIUS, SIZES, SPACING} from '~theme/metrics';
 
-// Below this width at the default text size, the action wraps under the message.
+// Below this width at the default text size, the action wraps under the
+// message.
 const MIN_MESSAGE_WIDTH = 150;
 
 /** The layout of banners and toasts. `action` holds LinkButton's props. */
@@ -31,7 +32,8 @@ const MessageRow = ({icon, iconColor, message, color, action, role, style}) => {
 };
 
 const styles = StyleSheet.create({
-  // Only the action takes touches, so a toast never blocks the control under it.
+  // Only the action takes touches, so a toast never blocks the control under
+  // it.
   row: {
     flexDirection: 'row',
     flexWrap: 'wrap',
@@ -52,7 +54,8 @@ const styles = StyleSheet.create({
     paddingVertical: 10,
     pointerEvents: 'none',
   },
-  // Yoga ignores the flexBasis of a row's only flexible child, so this one flexes too.
+  // Yoga ignores the flexBasis of a row's only flexible child, so this one
+  // flexes too.
   action: {flexShrink: 1},
 });
 

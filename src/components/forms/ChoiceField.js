@@ -3,7 +3,9 @@ import ChipGroup from '~components/controls/ChipGroup';
 import SegmentedControl from '~components/controls/SegmentedControl';
 import FieldFrame from './FieldFrame';
 
-/** A single choice among `options`, as chips or, with `isSegmented`, segments. */
+/**
+ * A single choice among `options`, as chips or, with `isSegmented`, segments.
+ */
 const ChoiceField = ({
   control,
   name,

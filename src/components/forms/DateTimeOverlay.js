@@ -26,7 +26,9 @@ const InlinePickerSheet = ({title, mode, timestamp, onClose}) => {
   );
 };
 
-/** Android's picker is a system dialog, with separate steps for date and time. */
+/**
+ * Android's picker is a system dialog, with separate steps for date and time.
+ */
 const AndroidPickerDialogs = ({mode, timestamp, onClose}) => {
   const {DateTimePicker} = useServices();
   const [step, setStep] = useState({mode: 'date', date: new Date(timestamp)});

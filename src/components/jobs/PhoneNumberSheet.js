@@ -4,7 +4,10 @@ import TextField from '~components/forms/TextField';
 import {validatePhoneNumber} from '~domain/fieldRules';
 import {normalizePhoneNumber} from '~domain/phoneNumber';
 
-/** Closes with the number once `savePhoneNumber(number, showError)` resolves to true. */
+/**
+ * Closes with the number once `savePhoneNumber(number, showError)` resolves to
+ * true.
+ */
 const PhoneNumberSheet = ({savePhoneNumber, onClose}) => {
   const {control, handleSubmit, setError} = useForm({
     defaultValues: {phone: ''},

@@ -90,7 +90,8 @@ const styles = StyleSheet.create({
     columnGap: SPACING.sm,
   },
   titles: {flexGrow: 1, flexShrink: 1},
-  // Yoga ignores the flexBasis of a row's only flexible child, so this one flexes too.
+  // Yoga ignores the flexBasis of a row's only flexible child, so this one
+  // flexes too.
   value: {flexShrink: 1, alignItems: 'flex-end', maxWidth: '100%'},
 });
 

@@ -6,7 +6,10 @@ import IconButton from '~components/controls/IconButton';
 import Touchable from '~components/controls/Touchable';
 import {SPACING} from '~theme/metrics';
 
-/** Header arrows that call `onStep(-1)` and `onStep(1)`, around a period's title. */
+/**
+ * Header arrows that call `onStep(-1)` and `onStep(1)`, around a period's
+ * title.
+ */
 const PeriodSwitcher = ({unit, title, subtitle, onStep, onPressTitle}) => {
   const Container = onPressTitle ? Touchable : View;
   return (

@@ -2,7 +2,9 @@ import ScreenFrame from './ScreenFrame';
 import ScrollContent from './ScrollContent';
 import useScreenSpace from './useScreenSpace';
 
-/** A scrolling screen. In a short window the header scrolls with the content. */
+/**
+ * A scrolling screen. In a short window the header scrolls with the content.
+ */
 const Screen = ({header, footer, children}) => {
   const {isShort} = useScreenSpace();
   return (

@@ -25,7 +25,8 @@ const styles = StyleSheet.create({
     justifyContent: 'flex-end',
   },
   row: {flexGrow: 1, flexShrink: 1},
-  // Yoga ignores the flexBasis of a row's only flexible child, so this one flexes too.
+  // Yoga ignores the flexBasis of a row's only flexible child, so this one
+  // flexes too.
   control: {
     flexShrink: 1,
     marginLeft: -SPACING.sm,

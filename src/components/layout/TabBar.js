@@ -9,7 +9,10 @@ import useEqualMinWidth from './useEqualMinWidth';
 // VoiceOver has no trait for a tab.
 const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
 
-/** The bar of a bottom tab navigator. Each screen's options hold `title` and `icon`. */
+/**
+ * The bar of a bottom tab navigator. Each screen's options hold `title` and
+ * `icon`.
+ */
 const TabBar = ({state, descriptors, navigation, insets}) => {
   const {colors} = useTheme();
   const minWidth = useEqualMinWidth(state.routes.length);

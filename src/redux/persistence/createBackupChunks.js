@@ -9,7 +9,10 @@ const RECORDS_PER_CHUNK = 50;
 export const countRecords = dataSet =>
   sumBy(COLLECTION_NAMES, name => dataSet[name].length);
 
-/** Yields the JSON of a backup file in small pieces, so it is never all in memory. */
+/**
+ * Yields the JSON of a backup file in small pieces, so it is never all in
+ * memory.
+ */
 export default function* createBackupChunks(
   dataSet,
   {formatVersion = FORMAT_VERSION, reportProgress} = {},
@@ -33,8 +36,9 @@ export default function* createBackupChunks(
     ) {
       const records = dataSet[name].slice(start, start + RECORDS_PER_CHUNK);
       const separator = start === 0 ? '\n' : ',\n';
-      yield separator +
-        records.map(record => JSON.stringify(record)).join(',\n');
+      yield (
+        separator + records.map(record => JSON.stringify(record)).join(',\n')
+      );
       writtenCount += records.length;
       reportProgress?.(writtenCount / recordCount);
     }

@@ -1,6 +1,8 @@
 import {toStoredValues, writeChangedValues} from './storedState';
 
-/** Returns a redux-persist storage engine that writes only the changed pages. */
+/**
+ * Returns a redux-persist storage engine that writes only the changed pages.
+ */
 const createPersistEngine = (storage, {state: initialState, storedValues}) => {
   let writtenValues = storedValues;
   let writeError = null;

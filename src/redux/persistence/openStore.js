@@ -72,7 +72,9 @@ const openStore = async (
     return result;
   };
 
-  /** Dispatches and writes `action`. Rolls back and rejects if the write fails. */
+  /**
+   * Dispatches and writes `action`. Rolls back and rejects if the write fails.
+   */
   const saveAction = action =>
     enqueueTask(async () => {
       const previousState = store.getState();

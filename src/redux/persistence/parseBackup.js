@@ -54,7 +54,10 @@ const validateRecords = async (dataSet, reportProgress) => {
   }
 };
 
-/** Resolves to the migrated, valid {dataSet, exportedAt}, or rejects with a FileError. */
+/**
+ * Resolves to the migrated, valid {dataSet, exportedAt}, or rejects with a
+ * FileError.
+ */
 const parseBackup = async (text, reportProgress) => {
   const {app, formatVersion, exportedAt, ...content} = parseJson(text) ?? {};
   if (app !== BACKUP_APP_NAME) {

@@ -41,10 +41,7 @@ test('opens a version 1 backup whole', async () => {
 });
 
 test('opens a backup that an editor saved with a byte order mark and CRLF', async () => {
-  const text = `\uFEFF${buildBackupText({jobs: [buildJob()]}).replaceAll(
-    '\n',
-    '\r\n',
-  )}`;
+  const text = `\uFEFF${buildBackupText({jobs: [buildJob()]}).replaceAll('\n', '\r\n')}`;
 
   expect((await parseBackup(text)).dataSet.jobs).toHaveLength(1);
 });

@@ -12,7 +12,8 @@ const compareByDate = createNewestFirstComparator(getJobTimestamp);
 const listSearchFields = job => [
   job.customerName,
   job.address,
-  // With the country code, a 10-digit number is found whether or not it is typed.
+  // With the country code, a 10-digit number is found whether or not it is
+  // typed.
   job.customerPhone.replace(/^\d{10}$/, '1$&'),
   formatWorkOrder(job),
   ...job.notes.map(note => note.text),
@@ -21,7 +22,10 @@ const listSearchFields = job => [
 
 const listSortedPages = createPageMapper(jobs => jobs.sort(compareByDate));
 
-/** Maps job pages to {jobs, jobTexts, pageText}. Calling it early fills its cache. */
+/**
+ * Maps job pages to {jobs, jobTexts, pageText}. Calling it early fills its
+ * cache.
+ */
 export const indexJobPages = createPageMapper(jobs => {
   const jobTexts = jobs
     .sort(compareByDate)

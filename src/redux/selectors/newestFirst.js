@@ -1,4 +1,7 @@
-/** Returns a comparator that sorts by descending `getKey`, a timestamp or a date. */
+/**
+ * Returns a comparator that sorts by descending `getKey`, a timestamp or a
+ * date.
+ */
 export const createNewestFirstComparator = getKey => (first, second) => {
   const firstKey = getKey(first);
   const secondKey = getKey(second);
@@ -28,7 +31,8 @@ export const takeNewest = (sortedPages, compare, count) => {
   if (!sampleCutoff) {
     return sample;
   }
-  // A later page can still hold a record that is newer than the sample's cutoff.
+  // A later page can still hold a record that is newer than the sample's
+  // cutoff.
   const records = pages
     .filter(page => compare(page[0], sampleCutoff) <= 0)
     .flat()

@@ -82,7 +82,9 @@ const selectDeductionsByStatement = createSelector(
 export const selectDeductions = (state, statementId) =>
   selectDeductionsByStatement(state).get(statementId) ?? NO_RECORDS;
 
-/** (state, today) → a function from a statement and its earnings to its balance. */
+/**
+ * (state, today) → a function from a statement and its earnings to its balance.
+ */
 const selectBalanceCalculator = createSelector(
   [
     selectDeductionsByStatement,
@@ -142,7 +144,10 @@ export const selectPayTotals = createSelector(
   sumPayPeriods,
 );
 
-/** (state, today, statement) → the balance of `statement` and the records behind it. */
+/**
+ * (state, today, statement) → the balance of `statement` and the records behind
+ * it.
+ */
 export const selectStatementDetails = createSelector(
   [
     selectBalanceCalculator,

@@ -42,7 +42,9 @@ export const selectCompletedJobsInRange = createSelector(
   queryJobsByCompletion,
 );
 
-/** (state, range) → the expenses of both scopes dated in `range`, newest first. */
+/**
+ * (state, range) → the expenses of both scopes dated in `range`, newest first.
+ */
 export const selectExpensesInRange = createSelector(
   [selectExpensePages, selectRangeStart, selectRangeEnd],
   (pages, start, end) => queryExpensesByDate(pages, toDate(start), toDate(end)),

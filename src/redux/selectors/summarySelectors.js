@@ -2,7 +2,10 @@ import {createSelector} from '@reduxjs/toolkit';
 import {splitRange} from '~domain/summary';
 import {selectPeriodTotals} from './periodSelectors';
 
-/** (state, unit, timestamp) → [{unit, range, cents}] per day, or per month of a year. */
+/**
+ * (state, unit, timestamp) → [{unit, range, cents}] per day, or per month of a
+ * year.
+ */
 export const selectEarningsBars = createSelector(
   [selectPeriodTotals],
   totals => {

@@ -30,7 +30,9 @@ export const selectTaxYear = createSelector(
   },
 );
 
-/** (state, year) → the cents received. Moved money is already in its deposit. */
+/**
+ * (state, year) → the cents received. Moved money is already in its deposit.
+ */
 export const selectReceivedInYear = createSelector(
   [selectReceipts, selectYear],
   (receipts, year) =>

@@ -9,7 +9,9 @@ export const updateCatalogItem = (draft, id, changes) => {
   Object.assign(draft[id], changes);
 };
 
-/** Returns the reducers of a catalog slice that holds up to `maxCount` items. */
+/**
+ * Returns the reducers of a catalog slice that holds up to `maxCount` items.
+ */
 const createCatalogReducers = maxCount => ({
   /** Takes {newItems, updates: [{id, changes}]}; either may be omitted. */
   saveItems: (draft, {payload: {newItems = [], updates = []}}) => {

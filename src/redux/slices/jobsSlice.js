@@ -29,7 +29,9 @@ const finalizeJob = (job, timestamp) => {
   return {...updateJobTotal(job), updatedAt: timestamp};
 };
 
-/** Returns a reducer that applies `edit(job, payload, now)` to `payload.jobId`. */
+/**
+ * Returns a reducer that applies `edit(job, payload, now)` to `payload.jobId`.
+ */
 const createJobEditor =
   edit =>
   (draft, {payload, meta}) =>

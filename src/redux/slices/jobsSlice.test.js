@@ -19,7 +19,10 @@ import {
   updateJob,
 } from './jobsSlice';
 
-/** Saves `createAction({jobId, ...fields})` for `job`, and resolves to the stored job. */
+/**
+ * Saves `createAction({jobId, ...fields})` for `job`, and resolves to the
+ * stored job.
+ */
 const editJob = async (job, createAction, fields) => {
   const {saveAction, readStoredData} = await openTestStore({jobs: [job]});
   await saveAction(createAction({jobId: job.id, ...fields}));

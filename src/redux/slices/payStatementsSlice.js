@@ -36,7 +36,9 @@ const sumOwnPayments = statement =>
     statement.payments.filter(payment => payment.sourceStatementId === null),
   );
 
-/** Takes back the money that statement `sourceId` moved to earlier statements. */
+/**
+ * Takes back the money that statement `sourceId` moved to earlier statements.
+ */
 const revertMoves = (draft, sourceId) => {
   for (const {id, payments} of listRecords(current(draft))) {
     const otherPayments = payments.filter(
@@ -51,7 +53,10 @@ const revertMoves = (draft, sourceId) => {
   }
 };
 
-/** Returns a reducer that merges `getChanges(statement, payload)` into the statement. */
+/**
+ * Returns a reducer that merges `getChanges(statement, payload)` into the
+ * statement.
+ */
 const createStatementEditor =
   getChanges =>
   (draft, {payload}) => {
@@ -70,7 +75,10 @@ const createStatementEditor =
     }
   };
 
-/** A new payment is the deposit if the statement has none, and back pay otherwise. */
+/**
+ * A new payment is the deposit if the statement has none, and back pay
+ * otherwise.
+ */
 const upsertPayment = (statement, fields) => {
   const {payments} = statement;
   if (payments.some(({id}) => id === fields.id)) {
@@ -84,7 +92,9 @@ const upsertPayment = (statement, fields) => {
     : [{...payment, kind: 'deposit'}, ...payments];
 };
 
-/** Replaces the deposit and the marked jobs. Back pay and the user's notes stay. */
+/**
+ * Replaces the deposit and the marked jobs. Back pay and the user's notes stay.
+ */
 const getMatchChanges = (
   statement,
   {deposit, retainageCents, underpayments, uncheckedJobIds},
@@ -143,12 +153,16 @@ const payStatementsSlice = createSlice({
       };
     }),
 
-    // deductionsReducer stores the `deduction`; this only creates the statement.
+    // deductionsReducer stores the `deduction`; this only creates the
+    // statement.
     saveDeduction: createStatementEditor(() => ({})),
 
     applyStatementMatch: createStatementEditor(getMatchChanges),
 
-    /** Credits `settlements` to earlier statements, out of this period's deposit. */
+    /**
+     * Credits `settlements` to earlier statements, out of this period's
+     * deposit.
+     */
     moveExcess: (draft, {payload: {period, date, settlements}}) => {
       if (!findRecord(current(draft), period.id)) {
         throw new ValidationError('recordNotFound');

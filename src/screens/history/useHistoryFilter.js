@@ -8,13 +8,19 @@ export const ANY_DATE = {label: 'Any date'};
 
 const NO_CRITERIA = {query: '', status: null, dates: ANY_DATE};
 
-/** `dates` is ANY_DATE, {label, range}, or {label, unit, offset} relative to `today`. */
+/**
+ * `dates` is ANY_DATE, {label, range}, or {label, unit, offset} relative to
+ * `today`.
+ */
 const resolveRange = ({range = null, unit, offset}, today, weekStart) =>
   unit
     ? getPeriodRange(unit, addPeriods(unit, today, offset), weekStart)
     : range;
 
-/** Returns the `criteria` that the controls show, and the `filter` to select with. */
+/**
+ * Returns the `criteria` that the controls show, and the `filter` to select
+ * with.
+ */
 const useHistoryFilter = () => {
   const [criteria, setCriteria] = useState(NO_CRITERIA);
   const weekStart = useSelector(selectWeekStart);

@@ -13,8 +13,8 @@ const validateRows = text =>
   isBlank(text) ? 'Paste the rows here, or choose a file.' : undefined;
 
 /**
- * Takes a table as pasted text or a file, and passes its text to `onRead`, which
- * may throw a FileError. The pasted text stays here during the review.
+ * Takes a table as pasted text or a file, and passes its text to `onRead`,
+ * which may throw a FileError. The pasted text stays here during the review.
  */
 const TableImportScreen = ({title, subtitle, placeholder, hint, onRead}) => {
   const {files} = useServices();

@@ -66,10 +66,7 @@ const MoreScreen = ({navigation}) => {
           ROUTES.pricing,
           Tags,
           'Pricing',
-          `${formatCount(jobTypeCount, 'job type')}, ${formatCount(
-            taskCount,
-            'task',
-          )}`,
+          `${formatCount(jobTypeCount, 'job type')}, ${formatCount(taskCount, 'task')}`,
         )}
         {renderLink(
           ROUTES.equipmentCatalog,

@@ -15,9 +15,7 @@ const usePaySummary = () => {
     hasPainted ? selectPayTotals(state, today) : null,
   );
   return totals?.shortCount > 0
-    ? `${formatCount(totals.shortCount, 'statement')} short by ${formatCents(
-        totals.shortCents,
-      )}`
+    ? `${formatCount(totals.shortCount, 'statement')} short by ${formatCents(totals.shortCents)}`
     : 'Catch short-paid jobs';
 };
 

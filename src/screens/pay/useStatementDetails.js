@@ -7,7 +7,10 @@ import {
   selectStatementDetails,
 } from '~redux/selectors/paySelectors';
 
-/** Returns the details of statement `period.id`, or of an empty one if none is stored. */
+/**
+ * Returns the details of statement `period.id`, or of an empty one if none is
+ * stored.
+ */
 const useStatementDetails = period => {
   const today = useToday();
   const storedStatement = useSelector(state =>

@@ -15,20 +15,16 @@ const FAILURE_TITLE = "Couldn't save a copy";
 const describeLosses = ({keyCount, unreadKeyCount, droppedRecordCount}) => {
   const losses = [
     unreadKeyCount > 0 &&
-      `${unreadKeyCount} of ${formatCount(
-        keyCount,
-        'part',
-      )} of your records could not be read.`,
+      `${unreadKeyCount} of ${formatCount(keyCount, 'part')} of your records could not be read.`,
     droppedRecordCount > 0 &&
-      `${formatCount(
-        droppedRecordCount,
-        'damaged record',
-      )} had to be left out.`,
+      `${formatCount(droppedRecordCount, 'damaged record')} had to be left out.`,
   ];
   return losses.filter(Boolean).join(' ') || 'Everything could be read.';
 };
 
-/** Returns a function that exports whatever storage can still give as a backup. */
+/**
+ * Returns a function that exports whatever storage can still give as a backup.
+ */
 const useRecoveryCopy = () => {
   const {storage, files} = useServices();
   const {chooseAction, runWithProgress, showErrorDialog} = useDialog();
@@ -61,9 +57,7 @@ const useRecoveryCopy = () => {
         icon: HardDriveDownload,
         tone: 'success',
         title: 'Copy saved',
-        message: `It holds ${describeDataSet(
-          dataSet,
-        )}, Wi-Fi passwords included. ${describeLosses(recovery)}`,
+        message: `It holds ${describeDataSet(dataSet)}, Wi-Fi passwords included. ${describeLosses(recovery)}`,
         choices: [{label: 'OK'}],
       });
     }

@@ -1,4 +1,7 @@
-/** The editable templates by setting name, with the values that their preview shows. */
+/**
+ * The editable templates by setting name, with the values that their preview
+ * shows.
+ */
 export const TEMPLATES = {
   surveyTemplate: {
     title: 'Survey message',

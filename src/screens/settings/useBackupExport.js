@@ -10,7 +10,9 @@ import createBackupChunks from '~redux/persistence/createBackupChunks';
 import {toDataSet} from '~redux/persistence/dataSet';
 import {markBackupSaved} from '~redux/slices/settingsSlice';
 
-/** Returns a function that exports all records through the system save dialog. */
+/**
+ * Returns a function that exports all records through the system save dialog.
+ */
 const useBackupExport = () => {
   const {files} = useServices();
   const {getSavedState} = usePersistence();

@@ -36,9 +36,7 @@ const HomeHeader = ({onOpenSummary}) => {
       </WrapRow>
       <HeaderTotals
         primary={{
-          label: `Earned today · ${formatWeekdayDate(
-            day.range.startTimestamp,
-          )}`,
+          label: `Earned today · ${formatWeekdayDate(day.range.startTimestamp)}`,
           cents: day.earningsCents,
           detail: `${formatCount(day.jobs.length, 'job')} completed`,
           onPress: () => onOpenSummary('day'),

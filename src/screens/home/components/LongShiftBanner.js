@@ -15,9 +15,7 @@ const LongShiftBanner = () => {
     <Banner
       tone="warning"
       icon={Clock}
-      message={`Your shift has been open for ${formatDuration(
-        now - openShift.startedAt,
-      )}.`}
+      message={`Your shift has been open for ${formatDuration(now - openShift.startedAt)}.`}
       action={{label: 'End it', onPress: toggleShift}}
     />
   );

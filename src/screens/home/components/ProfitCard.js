@@ -20,9 +20,7 @@ const PeriodProfit = ({title, totals, isColumn, onOpenSummary}) => {
   const profitColor = getProfitColor(profitCents);
   return (
     <Touchable
-      aria-label={`${title}: expenses ${formatCents(
-        expensesCents,
-      )}, net profit ${formatCents(profitCents)}`}
+      aria-label={`${title}: expenses ${formatCents(expensesCents)}, net profit ${formatCents(profitCents)}`}
       onPress={() => onOpenSummary(unit)}
       style={isColumn && styles.amountColumn}>
       <Hint>{title}</Hint>
@@ -50,9 +48,8 @@ const ProfitCard = ({onOpenSummary}) => {
   const {formatCents} = useCurrency();
   const day = usePeriodTotals('day');
   const week = usePeriodTotals('week');
-  const characterCount = `${formatCents(day.profitCents)}${formatCents(
-    week.profitCents,
-  )}`.length;
+  const characterCount =
+    `${formatCents(day.profitCents)}${formatCents(week.profitCents)}`.length;
   const isTable =
     width / fontScale >= TABLE_BASE_WIDTH + characterCount * CHARACTER_WIDTH;
   return (

@@ -7,7 +7,10 @@ import {formatInteger} from '~domain/text';
 
 const isTask = item => item.kind === 'task';
 
-/** Returns the catalog's tasks plus deleted ones on `job`, at the job's own prices. */
+/**
+ * Returns the catalog's tasks plus deleted ones on `job`, at the job's own
+ * prices.
+ */
 export const listTaskItems = (tasks, job) => {
   const itemsById = new Map(tasks.map(task => [task.id, task]));
   for (const line of job.lines.filter(({source}) => source === 'task')) {
@@ -39,7 +42,9 @@ export const validateQuantity = (item, text = '') => {
     : `Enter a whole number up to ${formatInteger(maxQuantity)}.`;
 };
 
-/** Returns {[itemId]: quantity} for the `items` whose typed quantity is valid. */
+/**
+ * Returns {[itemId]: quantity} for the `items` whose typed quantity is valid.
+ */
 export const parseQuantities = (items, quantityTexts) =>
   Object.fromEntries(
     items

@@ -36,7 +36,8 @@ const EquipmentTab = ({job}) => {
     if (data.some((device, index) => device.position !== index)) {
       saveOrder(data);
     } else {
-      // The list clears its drag state only when the order changes, or on a remount.
+      // The list clears its drag state only when the order changes, or on a
+      // remount.
       setListKey(key => key + 1);
     }
   };

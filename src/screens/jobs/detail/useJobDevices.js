@@ -13,7 +13,10 @@ import {
   updateDevice,
 } from '~redux/slices/jobsSlice';
 
-/** Returns the `devices` of `job` in display order, and the functions that change them. */
+/**
+ * Returns the `devices` of `job` in display order, and the functions that
+ * change them.
+ */
 const useJobDevices = job => {
   const save = useSave();
   const {removeWithUndo} = useRemoval();

@@ -31,7 +31,10 @@ const MODE_OPTIONS = [
   {value: true, label: 'Already done'},
 ];
 
-/** Params: `jobId` to edit, `isAlreadyDone` to preset, `work` from the calculator. */
+/**
+ * Params: `jobId` to edit, `isAlreadyDone` to preset, `work` from the
+ * calculator.
+ */
 const JobFormScreen = ({navigation, route}) => {
   const {jobId, isAlreadyDone = false, work} = route.params ?? {};
   const job = useJob(jobId);

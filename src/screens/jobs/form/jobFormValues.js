@@ -8,7 +8,9 @@ import {parseAmount} from '~domain/money';
 import {formatPhoneNumber, normalizePhoneNumber} from '~domain/phoneNumber';
 import {addJob, updateJob} from '~redux/slices/jobsSlice';
 
-/** Returns the types to offer, with the type of `job` even if it was deleted. */
+/**
+ * Returns the types to offer, with the type of `job` even if it was deleted.
+ */
 export const listJobTypeChoices = (jobTypes, job) => {
   const choices = [...jobTypes, CUSTOM_JOB_TYPE];
   return !job || choices.some(({id}) => id === job.jobTypeId)
@@ -38,7 +40,10 @@ const toDetails = values => ({
   scheduledAt: values.isAlreadyDone ? null : values.scheduledAt,
 });
 
-/** Returns the action fields that set the job's type, and its pay if it had none. */
+/**
+ * Returns the action fields that set the job's type, and its pay if it had
+ * none.
+ */
 const toJobTypeChange = ({job, jobType, values}) => {
   if (job && job.jobTypeId === jobType.id) {
     return {};

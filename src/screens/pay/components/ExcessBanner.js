@@ -8,7 +8,10 @@ import {useToday} from '~hooks/useClock';
 import {selectPayPeriods} from '~redux/selectors/paySelectors';
 import ExcessSheet from './ExcessSheet';
 
-/** Offers to credit earlier statements with what this deposit paid beyond its own jobs. */
+/**
+ * Offers to credit earlier statements with what this deposit paid beyond its
+ * own jobs.
+ */
 const ExcessBanner = ({
   details: {statement, outstandingCents, markedCents, paidCents},
 }) => {
@@ -25,9 +28,7 @@ const ExcessBanner = ({
   return (
     <Banner
       tone="info"
-      message={`${formatCents(
-        excessCents,
-      )} of this pay may belong to an earlier statement.`}
+      message={`${formatCents(excessCents)} of this pay may belong to an earlier statement.`}
       action={{
         label: 'Move it',
         onPress: () => openSheet(ExcessSheet, {statement, debts, excessCents}),

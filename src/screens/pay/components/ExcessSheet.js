@@ -19,7 +19,9 @@ const DEBT_LABELS = {backPay: 'short', retainage: 'retainage'};
 const validateSelection = indexes =>
   indexes.length === 0 ? 'Choose what this pay settles.' : undefined;
 
-/** Suggests nothing when the excess could settle the debts in more than one way. */
+/**
+ * Suggests nothing when the excess could settle the debts in more than one way.
+ */
 const suggestDebtIndexes = (debts, excessCents) => {
   if (
     debts.length === 1 ||

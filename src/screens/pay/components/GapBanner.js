@@ -13,11 +13,7 @@ const GapBanner = ({
     return (
       <Banner
         tone="warning"
-        message={`You marked ${formatCents(
-          markedCents,
-        )} as short. Other pay on this statement hides ${
-          outstandingCents > 0 ? 'part of it' : 'it'
-        }.`}
+        message={`You marked ${formatCents(markedCents)} as short. Other pay on this statement hides ${outstandingCents > 0 ? 'part of it' : 'it'}.`}
       />
     );
   }
@@ -28,9 +24,7 @@ const GapBanner = ({
     return (
       <Banner
         tone="warning"
-        message={`No job explains the ${formatCents(
-          outstandingCents,
-        )} yet. Tap the ones that were paid wrong.`}
+        message={`No job explains the ${formatCents(outstandingCents)} yet. Tap the ones that were paid wrong.`}
       />
     );
   }
@@ -46,9 +40,7 @@ const GapBanner = ({
   ) : (
     <Banner
       tone="warning"
-      message={`${subject} ${formatCents(markedCents)}. ${formatCents(
-        outstandingCents - markedCents,
-      )} is still unexplained.`}
+      message={`${subject} ${formatCents(markedCents)}. ${formatCents(outstandingCents - markedCents)} is still unexplained.`}
     />
   );
 };

@@ -49,10 +49,7 @@ const JobSearchSheet = ({onClose}) => {
           />
         ))}
       </ListCard>
-      <Hint>{`Showing ${jobs.length} of ${formatCount(
-        matchCount,
-        'job',
-      )}`}</Hint>
+      <Hint>{`Showing ${jobs.length} of ${formatCount(matchCount, 'job')}`}</Hint>
     </Sheet>
   );
 };

@@ -43,9 +43,7 @@ const PriceItemSheet = ({
   return (
     <FormSheet
       form={form}
-      title={`${item ? 'Edit' : 'New'} ${PRICE_KIND_LABELS[
-        kind
-      ].toLowerCase()}`}
+      title={`${item ? 'Edit' : 'New'} ${PRICE_KIND_LABELS[kind].toLowerCase()}`}
       onDelete={item && deleteItem}
       onClose={onClose}>
       <PriceFields

@@ -30,9 +30,7 @@ const ChartBar = ({
 
   return (
     <Touchable
-      aria-label={`${PERIOD_LABELS[unit].formatTitle(range)}: ${formatCents(
-        cents,
-      )} earned`}
+      aria-label={`${PERIOD_LABELS[unit].formatTitle(range)}: ${formatCents(cents)} earned`}
       onPress={onPress}
       style={[styles.column, {width}]}>
       {cents > 0 && (

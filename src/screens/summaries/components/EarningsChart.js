@@ -10,7 +10,8 @@ import {selectEarningsBars} from '~redux/selectors/summarySelectors';
 import {SIZES, SPACING} from '~theme/metrics';
 import ChartBar from './ChartBar';
 
-// A month wraps like a calendar and a year in two rows, so each bar is tappable.
+// A month wraps like a calendar and a year in two rows, so each bar is
+// tappable.
 const LAYOUTS = {
   week: {columnCount: 7, barHeight: 84, labelPattern: 'ddd'},
   month: {columnCount: 7, barHeight: 28, labelPattern: 'dd D'},

@@ -31,9 +31,7 @@ const MileageRates = ({year, rates}) => {
               key={rate.effectiveDate}
               title={`From ${formatFullDate(toTimestamp(rate.effectiveDate))}`}
               value={
-                <Text variant="bodyStrong">{`${
-                  rate.rateMillsPerMile / 10
-                }¢ a mile`}</Text>
+                <Text variant="bodyStrong">{`${rate.rateMillsPerMile / 10}¢ a mile`}</Text>
               }
               hasChevron
               onPress={() => openSheet(MileageRateSheet, {year, rate})}

@@ -9,7 +9,10 @@ import {hasDuplicateSerial} from '~domain/jobEquipment';
 import useSaveForm from '~hooks/useSaveForm';
 import {updateDevice} from '~redux/slices/jobsSlice';
 
-/** Edits the serial of `device`, and offers its `actions` while that is unchanged. */
+/**
+ * Edits the serial of `device`, and offers its `actions` while that is
+ * unchanged.
+ */
 const DeviceSheet = ({job, device, actions, onClose}) => {
   const savedSerial = device.serial ?? '';
   const form = useSaveForm({

@@ -26,10 +26,7 @@ const ResultBanners = ({
       {underpaid.length > 0 ? (
         <Banner
           tone="warning"
-          message={`${shortText} short on ${formatCount(
-            underpaid.length,
-            'job',
-          )}.`}
+          message={`${shortText} short on ${formatCount(underpaid.length, 'job')}.`}
         />
       ) : (
         <Banner
@@ -40,9 +37,7 @@ const ResultBanners = ({
       {statedNetCents !== null && statedNetCents !== depositCents && (
         <Banner
           tone="warning"
-          message={`The rows don't add up to the statement's net pay of ${formatCents(
-            statedNetCents,
-          )}. Check what each row counts as.`}
+          message={`The rows don't add up to the statement's net pay of ${formatCents(statedNetCents)}. Check what each row counts as.`}
         />
       )}
     </>
