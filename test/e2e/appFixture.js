@@ -42,6 +42,13 @@ const createAppDriver = page => {
       }
     },
 
+    pickFile: async (controlName, filePath) => {
+      const fileChooser = page.waitForEvent('filechooser');
+      await getControl(controlName).tap();
+      await (await fileChooser).setFiles(filePath);
+    },
+
+    skipToNextDay: () => page.clock.setSystemTime('2027-01-09T14:41:00-06:00'),
     waitForAnimations: () => page.waitForTimeout(ANIMATION_WAIT_MS),
     waitForTapGuard: () => page.waitForTimeout(GUARD_WAIT_MS),
   };

@@ -52,9 +52,8 @@ test('a downloaded backup restores into a fresh install', async ({
   const backupPath = await (await download).path();
 
   await app.openPreview();
-  const fileChooser = page.waitForEvent('filechooser');
-  await app.tapControls('More', /^Settings/, 'Restore from a backup');
-  await (await fileChooser).setFiles(backupPath);
+  await app.tapControls('More', /^Settings/);
+  await app.pickFile('Restore from a backup', backupPath);
   await app.tapControls('Restore');
 
   await expect(app.getControl(/^This week \$/)).toHaveText(expectedWeek);

@@ -1,5 +1,5 @@
-// Every screen, dialog and state. A step is the name of a control to tap, or
-// {[fieldLabel]: text} to fill in.
+// Every screen, dialog and state. A step is the name of a control to tap,
+// {[fieldLabel]: text} to fill in, or a function of the app driver.
 const ACTIVE_JOB = /^On Job/;
 const PRICING = ['More', /^Pricing/];
 const SETTINGS = ['More', /^Settings/];
@@ -31,11 +31,27 @@ const STATEMENT = [
   'Review',
 ];
 
+const createRestoreSteps = (filePath, expectedControl) => [
+  ...SETTINGS,
+  app => app.pickFile('Restore from a backup', filePath),
+  app => app.getControl(expectedControl).waitFor(),
+];
+
 const SAMPLE_SCENES = {
   home: [],
   'pause-dialog': [/^Go to/],
   'end-shift-dialog': ['End shift'],
   'shift-recap': ['End shift', 'End shift'],
+  'start-shift-dialog': [
+    'End shift',
+    'End shift',
+    'Done',
+    /^Go to/,
+    'Pause it',
+  ],
+  'long-shift-sheet': [app => app.skipToNextDay(), 'End shift', 'End shift'],
+  'completion-day-dialog': [app => app.skipToNextDay(), 'Complete job'],
+  'forgotten-job-dialog': [app => app.skipToNextDay(), /^Go to/],
   'job-form': ['New job'],
   'job-form-invalid': ['New job', {Phone: '312 555 014'}, /^Save/],
   'job-saved-toast': ['New job', {Address: '418 Alder Court'}, /^Save/],
@@ -128,6 +144,11 @@ const SAMPLE_SCENES = {
   'currency-sheet': [...SETTINGS, /^Currency symbol/],
   'template-form': [...SETTINGS, /^Survey message/],
   'backup-dialog': [...SETTINGS, /^Export a backup/],
+  'restore-dialog': createRestoreSteps(
+    'test/fixtures/backupVersion1.json',
+    'Restore',
+  ),
+  'restore-refused-dialog': createRestoreSteps('README.md', 'OK'),
   'erase-sheet': [...SETTINGS, 'Erase all data'],
 };
 
@@ -166,8 +187,13 @@ export const SCENES = [
 export const openScene = async (app, {query, steps}) => {
   await app.openPreview(query);
   for (const step of steps) {
-    const isTap = typeof step === 'string' || step instanceof RegExp;
-    await (isTap ? app.tapControls(step) : app.fillFields(step));
+    if (typeof step === 'function') {
+      await step(app);
+    } else if (typeof step === 'string' || step instanceof RegExp) {
+      await app.tapControls(step);
+    } else {
+      await app.fillFields(step);
+    }
   }
   await app.waitForAnimations();
 };
