@@ -2,6 +2,7 @@ import {expect} from '@playwright/test';
 import {test} from './appFixture';
 
 const MOVE_COUNT = 20;
+const HOLD_MS = 300;
 
 /** Holds a finger on the center of `locator`, then moves it by `offset`. */
 const dragByTouch = async (page, locator, offset) => {
@@ -19,11 +20,13 @@ const dragByTouch = async (page, locator, offset) => {
     });
 
   await sendTouch('touchStart', 0);
-  await page.waitForTimeout(300);
+  await page.waitForTimeout(HOLD_MS);
   for (let step = 1; step <= MOVE_COUNT; step += 1) {
     await sendTouch('touchMove', step / MOVE_COUNT);
     await page.waitForTimeout(20);
   }
+  // A moving release starts a fling, and Chromium spends the next tap stopping it.
+  await page.waitForTimeout(HOLD_MS);
   await sendTouch('touchEnd', 1);
 };
 
