@@ -8,6 +8,8 @@ module.exports = defineConfig({
   outputDir: 'build/test-results',
   fullyParallel: true,
   timeout: 90000,
+  // A test that passes only on its retry is reported as flaky.
+  retries: process.env.CI ? 1 : 0,
   reporter: 'dot',
   projects: [
     {name: 'e2e', testDir: 'test/e2e'},

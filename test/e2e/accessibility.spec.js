@@ -15,17 +15,18 @@ const listSeriousViolations = async page => {
     );
 };
 
+// One evaluation, so a virtualized row cannot unmount between query and measure.
 const listSmallTargets = page =>
-  page
-    .locator(CONTROL_SELECTOR)
-    .filter({visible: true})
-    .evaluateAll(elements =>
-      elements
+  page.evaluate(
+    selector =>
+      [...document.querySelectorAll(selector)]
+        .filter(element => element.checkVisibility())
         .filter(
           element => Math.min(element.offsetWidth, element.offsetHeight) < 44,
         )
         .map(element => element.outerHTML),
-    );
+    CONTROL_SELECTOR,
+  );
 
 test.use({
   viewport: {width: 320, height: 568},
