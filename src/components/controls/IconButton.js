@@ -5,20 +5,12 @@ import {RADIUS} from '~theme/metrics';
 import {BUTTON_VARIANTS} from './Button';
 import Touchable from './Touchable';
 
-const IconButton = ({
-  label,
-  icon,
-  variant = 'header',
-  isDisabled,
-  onPress,
-  style,
-}) => {
+const IconButton = ({label, icon, variant = 'header', onPress, style}) => {
   const {colors} = useTheme();
   const {fill, border, color} = BUTTON_VARIANTS[variant];
   return (
     <Touchable
       aria-label={label}
-      disabled={isDisabled}
       onPress={() => onPress()}
       style={[
         styles.button,
