@@ -54,3 +54,7 @@ export const findShortPay = ({
   );
   return {shortPaidJobs: markedCents > 0 ? shortPaidJobs : [], markedCents};
 };
+
+/** Whether extra pay, such as a bonus, offsets jobs that are still short. */
+export const isShortPayHidden = ({markedCents, outstandingCents}) =>
+  markedCents > Math.max(0, outstandingCents);

@@ -245,3 +245,22 @@ test('a deduction in Expenses opens its statement, and goes when that is deleted
 
   expect(screen.getByText('No expenses yet')).toBeOnTheScreen();
 });
+
+describe('an unpaid job that extra pay offsets', () => {
+  beforeEach(async () => {
+    const underpayments = [{jobId: JOBS[1].id, paidCents: 0, note: null}];
+    await openWeek({
+      payStatements: [buildStatement('2026-12-21', 13425, {underpayments})],
+    });
+  });
+
+  test('is flagged on its statement', () => {
+    expect(screen.getByText(/^You marked \$28\.00 as short/)).toBeOnTheScreen();
+  });
+
+  test('is flagged in the list', async () => {
+    await pressControls('Back');
+
+    expect(getControl(WEEK)).toHaveTextContent(/\$28\.00 marked short/);
+  });
+});

@@ -1,5 +1,6 @@
 import Banner from '~components/feedback/Banner';
 import {useCurrency} from '~context/CurrencyContext';
+import {isShortPayHidden} from '~domain/shortPay';
 
 /** Says how much of a short statement's gap the marked jobs explain. */
 const GapBanner = ({
@@ -8,7 +9,7 @@ const GapBanner = ({
   const {formatCents} = useCurrency();
   if (
     statement.payments.length > 0 &&
-    markedCents > Math.max(0, outstandingCents)
+    isShortPayHidden({markedCents, outstandingCents})
   ) {
     return (
       <Banner

@@ -7,6 +7,7 @@ import {ROUTES} from '~constants/routes';
 import {useCurrency} from '~context/CurrencyContext';
 import {createId} from '~domain/id';
 import {toPeriod} from '~domain/payStatement';
+import {isShortPayHidden} from '~domain/shortPay';
 import {formatCount, joinDetails} from '~domain/text';
 import {selectStatementDetails} from '~redux/selectors/paySelectors';
 import {formatStatementDates} from '../payLabels';
@@ -28,8 +29,7 @@ const PayPeriodRow = ({period, today}) => {
       ? selectStatementDetails(state, today, statement).markedCents
       : 0,
   );
-  // Extra pay can balance a statement on which a job is still unpaid.
-  const hasHiddenShortPay = markedCents > Math.max(0, outstandingCents);
+  const hasHiddenShortPay = isShortPayHidden({markedCents, outstandingCents});
   const paidText =
     statement.payments.length > 0 &&
     paidCents !== earnedCents &&
